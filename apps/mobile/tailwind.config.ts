@@ -28,6 +28,9 @@ const toPixels = (points: number): string => `${points}px`;
 
 export default {
   content: ["./src/**/*.{ts,tsx}", "./dev/**/*.tsx"],
+  // The colour variables follow the system theme, so the `dark:` variant is not used. With the
+  // default, "media", NativeWind's browser runtime throws when the development server injects CSS.
+  darkMode: "class",
   presets: [require("nativewind/preset")],
   theme: {
     colors: {
