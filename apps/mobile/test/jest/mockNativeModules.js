@@ -23,3 +23,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
+
+// jest-expo lacks the channel modules, and poses as Expo Go, where push registration warns on import.
+jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelManager", () => ({
+  setNotificationChannelAsync: jest.fn(),
+}));
