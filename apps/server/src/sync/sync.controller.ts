@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query, UsePipes } from "@nestjs/common";
+import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from "@nestjs/common";
 import { ApiOkResponse, ApiOperation } from "@nestjs/swagger";
 import { Authenticated, CurrentSession } from "../auth/auth.decorators.js";
 import type { Session } from "../auth/auth.repository.js";
@@ -21,20 +21,18 @@ export class SyncController {
   constructor(private readonly syncService: SyncService) {}
 
   @Get()
-  @UsePipes(RequestValidationPipe)
   @ApiOperation({ summary: "Pull the records stored after a cursor, tombstones included" })
   @ApiOkResponse({ description: "One page of changes", standardSchema: pullResponseSchema })
   @ApiErrors("invalid_request", "unauthorized", "service_unavailable")
   pullChanges(
     @CurrentSession() session: Session,
-    @Query({ schema: pullQuerySchema }) query: PullQuery,
+    @Query({ schema: pullQuerySchema, pipes: [RequestValidationPipe] }) query: PullQuery,
   ): Promise<PullResponse> {
     return this.syncService.pullChanges(session.user.id, query.since);
   }
 
   @Post()
   @HttpCode(HttpStatus.OK)
-  @UsePipes(ChangeSetPipe)
   @ApiOperation({ summary: "Push changed records; the newer updatedAt wins" })
   @ApiOkResponse({
     description: "The stored records that won over pushed ones, ties included",
@@ -51,7 +49,7 @@ export class SyncController {
   )
   pushChanges(
     @CurrentSession() session: Session,
-    @Body({ schema: changeSetSchema }) changeSet: ChangeSet,
+    @Body({ schema: changeSetSchema, pipes: [ChangeSetPipe] }) changeSet: ChangeSet,
   ): Promise<ChangeSet> {
     return this.syncService.pushChanges(session.user.id, changeSet);
   }
