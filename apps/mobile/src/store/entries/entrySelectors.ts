@@ -1,0 +1,35 @@
+import {
+  compareStrings,
+  findRecentDaysStart,
+  type ProgressEntry,
+  toLocalDate,
+} from "@inchstone/domain";
+import { createSelector } from "@reduxjs/toolkit";
+import type { RootState } from "../storeTypes";
+import { sumGoalEntries, sumPartition } from "./entryTotals";
+
+export type EntryPage = { entries: ProgressEntry[]; hasMore: boolean };
+
+/** The entries of a goal's latest `dayCount` logged days, newest first. Older partitions are not read. */
+export const selectRecentEntries = createSelector(
+  [
+    (state: RootState, goalId: string) => state.data.entries[goalId],
+    (_state: RootState, _goalId: string, dayCount: number) => dayCount,
+  ],
+  (partitions, dayCount): EntryPage => {
+    const { combined } = sumGoalEntries(partitions);
+    const startDay = findRecentDaysStart(combined, dayCount);
+    const startDate = toLocalDate(startDay);
+    const entries = Object.values(partitions ?? {})
+      .filter((partition) => sumPartition(partition).endDay >= startDay)
+      .flat()
+      .filter((entry) => !entry.deletedAt && entry.date >= startDate)
+      .sort(
+        (first, second) =>
+          compareStrings(first.date, second.date) ||
+          compareStrings(first.createdAt, second.createdAt),
+      )
+      .reverse();
+    return { entries, hasMore: startDay > combined.startDay };
+  },
+);

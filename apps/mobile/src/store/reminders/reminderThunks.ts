@@ -1,0 +1,19 @@
+import { commitChange } from "../data/commitChange";
+import { saveRecords } from "../data/saveRecords";
+import type { AppThunk } from "../storeTypes";
+import { selectActiveReminders } from "./reminderSelectors";
+
+export function setReminderOfferPending(isReminderOfferPending: boolean): AppThunk<Promise<void>> {
+  return commitChange(({ data }) => ({
+    ...data,
+    device: { ...data.device, isReminderOfferPending },
+  }));
+}
+
+export function enableAllReminders(): AppThunk<Promise<void>> {
+  return saveRecords((state) => ({
+    reminders: selectActiveReminders(state)
+      .filter((reminder) => !reminder.enabled)
+      .map((reminder) => ({ ...reminder, enabled: true })),
+  }));
+}
