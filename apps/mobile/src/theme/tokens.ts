@@ -9,7 +9,7 @@ const lightColors = {
   muted: "#6b645f",
   faint: "#a8a29e",
   accent: "#f59e0b",
-  accentText: "#b45309",
+  accentText: "#a94d08",
   accentTint: "#fef3e2",
   onAccent: "#1c1917",
   success: "#047857",
@@ -63,7 +63,7 @@ export const GOAL_COLORS = {
   violet: { light: "#9333ea", lightText: "#8a2bdf", dark: "#c084fc" },
 };
 
-export const GOAL_TINT_OPACITY: Record<ColorSchemeName, number> = { light: 0.12, dark: 0.16 };
+export const GOAL_TINT_OPACITY: Record<ColorSchemeName, number> = { light: 0.12, dark: 0.18 };
 
 /** One family per weight, because Android does not select a weight of a font loaded at run time. */
 export const FONT_FAMILIES = {
@@ -87,3 +87,5 @@ export const FONT_SIZES = {
 export const RADII = { field: 14, button: 16, card: 20, sheet: 28 };
 
 export const HEIGHTS = { touch: 44, field: 50, button: 54, row: 54 };
+
+export const CARD_SHADOW = { boxShadow: "0 1px 2px #0000000f" };

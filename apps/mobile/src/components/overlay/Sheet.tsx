@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Text } from "../Text";
+import { useBackButton } from "./useBackButton";
+
+const DISMISS_DISTANCE = 80;
+const TRANSITION_DURATION = 220;
+
+type SheetProps = {
+  /** A string is shown as the title. Dragging the header down dismisses the sheet. */
+  header: ReactNode;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
+  onDismiss(): void;
+  children: ReactNode;
+};
+
+/** A bottom sheet, to be shown with `useOverlay`. */
+export function Sheet({ header, footer, onDismiss, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      dragOffset.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) onDismiss();
+    });
+  useBackButton(onDismiss);
+
+  return (
+    <>
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_DURATION)}
+        exiting={FadeOut.duration(TRANSITION_DURATION)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable aria-hidden onPress={() => onDismiss()} className="flex-1 bg-backdrop" />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + 8 }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(TRANSITION_DURATION)}
+          exiting={SlideOutDown.duration(TRANSITION_DURATION)}
+          style={styles.shrinkable}
+        >
+          <Animated.View style={[styles.shrinkable, dragStyle]}>
+            <View
+              role="dialog"
+              onAccessibilityEscape={() => onDismiss()}
+              className="shrink rounded-t-sheet bg-surface"
+              style={{ paddingBottom: insets.bottom + 14 }}
+            >
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} className="gap-3 px-4 pt-2.5">
+                  <View className="h-[5px] w-9 self-center rounded-full bg-border" />
+                  {typeof header === "string" ? (
+                    <Text role="heading" variant="title" className="px-1">
+                      {header}
+                    </Text>
+                  ) : (
+                    header
+                  )}
+                </View>
+              </GestureDetector>
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                <View className="gap-3 px-4 pt-1">{children}</View>
+              </ScrollView>
+              {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
+            </View>
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  shrinkable: { flexShrink: 1 },
+});

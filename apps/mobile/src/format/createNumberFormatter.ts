@@ -1,0 +1,48 @@
+import { normalizeDigits } from "@inchstone/domain";
+import { inflectUnit } from "./units";
+
+export type NumberFormatter = {
+  groupingSeparator: string;
+  /** "10,400.5" */
+  formatAmount(amount: number): string;
+  /** "10400.5", for a text field. */
+  formatAmountInput(amount: number): string;
+  /** "10.4k", rounded down so that an unmet total never reads as its target. */
+  formatCompactAmount(amount: number): string;
+  /** "1 page", "5 pages" */
+  formatQuantity(amount: number, unit: string): string;
+  /** "88%", or "–" for null. Only 0 gives "0%" and only 1 gives "100%". */
+  formatPercent(rate: number | null): string;
+};
+
+const COMPACT_SUFFIXES = [
+  { divisor: 1e9, suffix: "B" },
+  { divisor: 1e6, suffix: "M" },
+  { divisor: 1e3, suffix: "k" },
+];
+
+export function createNumberFormatter(languageTag: string): NumberFormatter {
+  const amountFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 2 });
+  const inputFormat = new Intl.NumberFormat(languageTag, {
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
+  const percentFormat = new Intl.NumberFormat(languageTag, { style: "percent" });
+  return {
+    groupingSeparator: normalizeDigits(amountFormat.format(10_000)).replace(/\d/g, ""),
+    formatAmount: (amount) => amountFormat.format(amount),
+    formatAmountInput: (amount) => inputFormat.format(amount),
+    formatCompactAmount(amount) {
+      const scale = COMPACT_SUFFIXES.find(({ divisor }) => amount >= divisor);
+      if (!scale) return amountFormat.format(amount);
+      return amountFormat.format(Math.floor((amount * 10) / scale.divisor) / 10) + scale.suffix;
+    },
+    formatQuantity: (amount, unit) => `${amountFormat.format(amount)} ${inflectUnit(unit, amount)}`,
+    formatPercent(rate) {
+      if (rate === null) return "–";
+      return percentFormat.format(
+        Number.isInteger(rate) ? rate : Math.min(Math.max(rate, 0.01), 0.99),
+      );
+    },
+  };
+}
