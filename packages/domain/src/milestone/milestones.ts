@@ -70,10 +70,9 @@ export function compareMilestonePriority(first: Milestone, second: Milestone): n
   return typeOrder || second.threshold - first.threshold;
 }
 
-/** The smallest threshold of `type` above `value`, or null after the last one. */
-export function findNextThreshold(type: "streak" | "total", value: number): number | null {
-  const thresholds = type === "streak" ? STREAK_THRESHOLDS : TOTAL_THRESHOLDS;
-  return thresholds.find((threshold) => threshold > value) ?? null;
+/** The smallest streak threshold above `length`, or null after the last one. */
+export function findNextStreakThreshold(length: number): number | null {
+  return STREAK_THRESHOLDS.find((threshold) => threshold > length) ?? null;
 }
 
 /** The unit of the streak that earned `threshold`, which a later schedule does not change. */

@@ -1,0 +1,5 @@
+import type { PullToRefresh } from "../../components/screen/TabScreen";
+
+export function usePullToRefresh(): PullToRefresh | undefined {
+  return undefined;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useFormatter } from "../../../components/appContexts";
+import { Card } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { Text } from "../../../components/Text";
+import type { GoalSummary } from "../../../store/goals/goalSummary";
+import { useGoalPalette } from "../../../theme/goalPalette";
+import { CATEGORY_LABELS } from "../categories";
+import { getGoalIcon } from "../goalIcons";
+import { describeTarget } from "../progressText";
+import { describeStatus, listStatusNotes } from "../statusText";
+import { GoalRing } from "./GoalRing";
+
+function getNameVariant(name: string): "display" | "title" | "heading" {
+  if (name.length <= 7) return "display";
+  return name.length <= 24 ? "title" : "heading";
+}
+
+export function GoalHeader({ summary }: { summary: GoalSummary }): ReactNode {
+  const { goal } = summary;
+  const formatter = useFormatter();
+  const palette = useGoalPalette(goal.color);
+  return (
+    <Card className="flex-row items-center gap-4 p-4" style={{ backgroundColor: palette.tint }}>
+      <GoalRing summary={summary} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Icon icon={getGoalIcon(goal.icon)} size={17} color={palette.strong} />
+          <Text variant="label" className="flex-1" style={{ color: palette.strong }}>
+            {goal.customCategory ?? CATEGORY_LABELS[goal.category]}
+          </Text>
+        </View>
+        <Text role="heading" variant={getNameVariant(goal.name)}>
+          {goal.name}
+        </Text>
+        <Text tone="muted">{describeTarget(formatter, summary)}</Text>
+        <Text variant="label" weight="semibold" className="mt-0.5">
+          {describeStatus(formatter, summary)}
+        </Text>
+        {listStatusNotes(formatter, summary).map((note) => (
+          <Text key={note} variant="caption" tone="muted">
+            {note}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { Component, type ReactNode } from "react";
+import { Button } from "../../components/Button";
+import { ErrorScreen } from "./ErrorScreen";
+
+type ErrorBoundaryState = { hasError: boolean };
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    hideSplashScreen();
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <ErrorScreen
+        title="Something went wrong"
+        message="This screen couldn't be shown. Everything you saved is still on your phone."
+      >
+        <Button label="Try again" onPress={() => this.setState({ hasError: false })} />
+      </ErrorScreen>
+    );
+  }
+}
