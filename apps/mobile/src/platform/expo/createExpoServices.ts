@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { Platform } from "react-native";
+import { version } from "../../../package.json";
+import type { Services } from "../services";
+import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
+import { appLifecycle } from "./appLifecycle";
+import { clock } from "./clock";
+import { createNetworkMonitor } from "./createNetworkMonitor";
+import { createNotifier } from "./createNotifier";
+import { fileSharer } from "./fileSharer";
+import { getLocale } from "./getLocale";
+import { haptics } from "./haptics";
+import { IosDateTimePicker } from "./IosDateTimePicker";
+import { tokenStore } from "./tokenStore";
+
+export function createExpoServices(): Services {
+  return {
+    appVersion: version,
+    clock,
+    generateId: randomUUID,
+    getLocale,
+    storage: AsyncStorage,
+    notifier: createNotifier(),
+    tokenStore,
+    fileSharer,
+    networkMonitor: createNetworkMonitor(),
+    appLifecycle,
+    haptics,
+    DateTimePicker: Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker,
+  };
+}
