@@ -2,13 +2,13 @@ import { randomUUID } from "expo-crypto";
 import { version } from "../package.json";
 import { appLifecycle } from "../src/platform/expo/appLifecycle";
 import { clock } from "../src/platform/expo/clock";
-import { getLocale } from "../src/platform/expo/getLocale";
 import type { Services } from "../src/platform/services";
 import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
 import { browserNetworkMonitor } from "./standIns/browserNetworkMonitor";
 import { createIndexedDbStorage } from "./standIns/createIndexedDbStorage";
 import { createInMemoryNotifier } from "./standIns/createInMemoryNotifier";
 import { downloadFileSharer } from "./standIns/downloadFileSharer";
+import { getBrowserLocale } from "./standIns/getBrowserLocale";
 import { localStorageTokenStore } from "./standIns/localStorageTokenStore";
 
 /** With `notifications=denied` in `searchParams`, notification permission is denied. */
@@ -17,7 +17,7 @@ export function createPreviewServices(searchParams: URLSearchParams): Services {
     appVersion: version,
     clock,
     generateId: randomUUID,
-    getLocale,
+    getLocale: getBrowserLocale,
     storage: createIndexedDbStorage(),
     notifier: createInMemoryNotifier({
       isInitiallyDenied: searchParams.get("notifications") === "denied",
