@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import type { DynamicModule, Type } from "@nestjs/common";
 import { ConfigModule } from "@nestjs/config";
 import { NestFactory } from "@nestjs/core";
@@ -38,7 +39,7 @@ export async function createApp({
   app.disable("etag");
   app.useSecurityHeaders();
   app.enableCors({ origin: config.CORS_ORIGINS, exposedHeaders: ["Retry-After"] });
-  app.use(logRequest, disableCaching, compression());
+  app.use(logRequest, disableCaching, compression({ level: constants.Z_BEST_SPEED }));
   app.useBodyParser("json", JSON_BODY_OPTIONS);
   app.useGlobalFilters(new ApiExceptionFilter());
   return app;

@@ -1,8 +1,17 @@
 import { customType } from "drizzle-orm/mysql-core";
 
+/** MySQL rejects the `Z` suffix. */
+export function encodeDatetime(isoDatetime: string): string {
+  return isoDatetime.slice(0, -1);
+}
+
+export function decodeDatetime(mysqlDatetime: string): string {
+  return `${mysqlDatetime.replace(" ", "T")}Z`;
+}
+
 /**
- * An ISO 8601 UTC string, stored as DATETIME because TIMESTAMP cannot hold the epoch.
- * MySQL rejects the `Z` suffix, and a `Date` would drop microseconds.
+ * An ISO 8601 UTC string, because a `Date` would drop microseconds. It is stored as DATETIME,
+ * because TIMESTAMP cannot hold the epoch.
  */
 export const utcDatetime = customType<{
   data: string;
@@ -10,8 +19,8 @@ export const utcDatetime = customType<{
   config: { precision: 3 | 6 };
 }>({
   dataType: (config) => `datetime(${config?.precision ?? 3})`,
-  toDriver: (value) => value.slice(0, -1),
-  fromDriver: (value) => `${value.replace(" ", "T")}Z`,
+  toDriver: encodeDatetime,
+  fromDriver: decodeDatetime,
 });
 
 /** Parsed here rather than by the driver, because MariaDB reports a JSON column as text. */

@@ -1,9 +1,9 @@
 import { drizzle, type MySql2Database } from "drizzle-orm/mysql2";
-import { createPool, type Pool } from "mysql2/promise";
+import { type Connection, createPool, type Pool } from "mysql2/promise";
 
 export const DATABASE = Symbol("DATABASE");
 
-export type Database = MySql2Database & { $client: Pool };
+export type Database<Client = Pool> = MySql2Database & { $client: Client };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
 /** This level takes no gap locks, which would deadlock the writes of unrelated users. */
@@ -17,6 +17,8 @@ export function createDatabase(url: string): Database {
     dateStrings: true,
     jsonStrings: true,
     timezone: "Z",
+    // By default mysql2 captures a stack trace for every query, which slows a pull.
+    trace: false,
   });
   // mysql2 escapes values with backslashes, so NO_BACKSLASH_ESCAPES must be off on any server.
   client.pool.on("connection", (connection) => {
@@ -24,7 +26,11 @@ export function createDatabase(url: string): Database {
       if (error) connection.destroy();
     });
   });
-  return drizzle({ client, casing: "snake_case" });
+  return wrapClient(client);
+}
+
+export function wrapClient<Client extends Pool | Connection>(client: Client): Database<Client> {
+  return drizzle({ client, casing: "snake_case" }) as Database<Client>;
 }
 
 /** mysql2 marks an error as `fatal` when the connection failed or was lost. Drizzle wraps it. */

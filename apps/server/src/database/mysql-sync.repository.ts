@@ -1,5 +1,7 @@
 import { Inject, Injectable } from "@nestjs/common";
-import { and, eq, getTableColumns, gt, inArray, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
+import type { MySqlTransactionConfig } from "drizzle-orm/mysql-core";
+import type { Connection } from "mysql2/promise";
 import type { Cursor } from "../sync/cursor.js";
 import type {
   PullTransaction,
@@ -9,20 +11,33 @@ import type {
 } from "../sync/sync.repository.js";
 import type { CollectionName } from "../sync/sync.schemas.js";
 import { users } from "./auth.tables.js";
-import { DATABASE, type Database, READ_COMMITTED, type Transaction } from "./connection.js";
-import * as recordTables from "./record.tables.js";
+import {
+  DATABASE,
+  type Database,
+  READ_COMMITTED,
+  type Transaction,
+  wrapClient,
+} from "./connection.js";
+import * as tables from "./record.tables.js";
+import { RecordQueries } from "./record-queries.js";
 
-type RecordRow = (typeof recordTables)[CollectionName]["$inferSelect"];
+const QUERIES: Record<CollectionName, RecordQueries> = {
+  goals: new RecordQueries(tables.goals),
+  schedules: new RecordQueries(tables.schedules),
+  entries: new RecordQueries(tables.entries),
+  reminders: new RecordQueries(tables.reminders),
+  tasks: new RecordQueries(tables.tasks),
+  completions: new RecordQueries(tables.completions),
+  milestones: new RecordQueries(tables.milestones),
+  settings: new RecordQueries(tables.settings),
+};
 
 @Injectable()
 export class MysqlSyncRepository implements SyncRepository {
   constructor(@Inject(DATABASE) private readonly database: Database) {}
 
   runPush<T>(userId: string, work: (transaction: PushTransaction) => Promise<T>): Promise<T> {
-    return this.database.transaction(
-      (transaction) => work(new MysqlSyncTransaction(transaction, userId)),
-      READ_COMMITTED,
-    );
+    return this.runTransaction(userId, work, READ_COMMITTED);
   }
 
   /**
@@ -30,16 +45,34 @@ export class MysqlSyncRepository implements SyncRepository {
    * cursor past its own records in the first table.
    */
   runPull<T>(userId: string, work: (transaction: PullTransaction) => Promise<T>): Promise<T> {
-    return this.database.transaction(
-      (transaction) => work(new MysqlSyncTransaction(transaction, userId)),
-      { isolationLevel: "repeatable read", accessMode: "read only" },
-    );
+    return this.runTransaction(userId, work, {
+      isolationLevel: "repeatable read",
+      accessMode: "read only",
+    });
+  }
+
+  private async runTransaction<T>(
+    userId: string,
+    work: (transaction: MysqlSyncTransaction) => Promise<T>,
+    config: MySqlTransactionConfig,
+  ): Promise<T> {
+    const connection = await this.database.$client.getConnection();
+    try {
+      return await wrapClient(connection).transaction(
+        (transaction) => work(new MysqlSyncTransaction(transaction, connection, userId)),
+        config,
+      );
+    } finally {
+      connection.release();
+    }
   }
 }
 
+/** `transaction` runs on `connection`, so the queries of both are part of it. */
 class MysqlSyncTransaction implements PushTransaction, PullTransaction {
   constructor(
     private readonly transaction: Transaction,
+    private readonly connection: Connection,
     private readonly userId: string,
   ) {}
 
@@ -61,54 +94,15 @@ class MysqlSyncTransaction implements PushTransaction, PullTransaction {
     await this.transaction.update(users).set({ maxSyncedAt }).where(eq(users.id, this.userId));
   }
 
-  async findByIds(collection: CollectionName, ids: string[]): Promise<StoredRecord[]> {
-    const table = TABLES[collection];
-    const rows = await this.transaction
-      .select()
-      .from(table)
-      .where(and(eq(table.userId, this.userId), inArray(table.id, ids)));
-    return rows.map(convertRow);
+  findByIds(collection: CollectionName, ids: string[]): Promise<StoredRecord[]> {
+    return QUERIES[collection].findByIds(this.connection, this.userId, ids);
   }
 
-  async findSince(
-    collection: CollectionName,
-    since: Cursor,
-    limit: number,
-  ): Promise<StoredRecord[]> {
-    const table = TABLES[collection];
-    const rows = await this.transaction
-      .select()
-      .from(table)
-      .where(and(eq(table.userId, this.userId), gt(table.syncedAt, since)))
-      .orderBy(table.syncedAt)
-      .limit(limit);
-    return rows.map(convertRow);
+  findSince(collection: CollectionName, since: Cursor, limit: number): Promise<StoredRecord[]> {
+    return QUERIES[collection].findSince(this.connection, this.userId, since, limit);
   }
 
-  async upsertRecords(collection: CollectionName, records: StoredRecord[]): Promise<void> {
-    const table = TABLES[collection];
-    const rows = records.map(({ record, syncedAt }) => ({
-      ...record,
-      syncedAt,
-      userId: this.userId,
-    }));
-    const assignments = Object.entries(getTableColumns(table)).map(([field, column]) => [
-      field,
-      sql`values(${column})`,
-    ]);
-    await this.transaction
-      .insert(table)
-      .values(rows as RecordRow[])
-      .onDuplicateKeyUpdate({ set: Object.fromEntries(assignments) });
+  upsertRecords(collection: CollectionName, records: StoredRecord[]): Promise<void> {
+    return QUERIES[collection].upsertRecords(this.connection, this.userId, records);
   }
-}
-
-const TABLES = { ...recordTables };
-
-function convertRow({ userId: _userId, syncedAt, ...record }: RecordRow): StoredRecord {
-  if (!("totalAmount" in record)) return { record, syncedAt };
-  // These two milestone fields are optional on the wire, so NULL means absent.
-  const totalAmount = record.totalAmount ?? undefined;
-  const totalUnit = record.totalUnit ?? undefined;
-  return { record: { ...record, totalAmount, totalUnit }, syncedAt };
 }

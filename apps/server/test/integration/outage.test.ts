@@ -61,7 +61,7 @@ describe("the server recovers", () => {
 
 test("a push that loses its connection stores nothing", async () => {
   const { proxy, device } = await startServerBehindProxy();
-  proxy.disconnectOnQuery("insert into `milestones`");
+  proxy.disconnectOnQuery("INSERT INTO `milestones`");
   const changes = buildFullChangeSet();
 
   await device.pushChanges(changes).expect(503);
