@@ -71,6 +71,8 @@ describe("a conflict", () => {
   test("among 20 concurrent pushes is won by the newest version", async ({ device }) => {
     const buildVersion = (index) =>
       buildEntry({ id, amount: index + 1, updatedAt: new Date(1000 - index).toISOString() });
+    // Opens the pool's connections, so that the pushes start together.
+    await countConcurrentOutcomes(20, () => device.pullPage());
 
     const outcomes = await countConcurrentOutcomes(20, (index) =>
       device.pushChanges({ entries: [buildVersion(index)] }),

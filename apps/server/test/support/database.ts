@@ -3,7 +3,7 @@ import { createConnection, type RowDataPacket } from "mysql2/promise";
 export const TEST_DATABASE_URL =
   process.env.TEST_DATABASE_URL || "mysql://root@127.0.0.1:3306/inchstone_test";
 
-export async function queryDatabase(sql: string, values: string[] = []) {
+async function queryDatabase(sql: string, values: string[] = []) {
   const connection = await createConnection(TEST_DATABASE_URL);
   try {
     const [rows] = await connection.query<RowDataPacket[]>(sql, values);
