@@ -1,8 +1,20 @@
 import "@expo/metro-runtime";
+import "./preview.css";
+import { getDateInZone } from "@inchstone/domain";
 import { registerRootComponent } from "expo";
 import { App } from "../src/App";
 import { createPreviewServices } from "./createPreviewServices";
+import { DATA_SETS, loadSampleData } from "./sampleData/loadSampleData";
 
-const services = createPreviewServices(new URLSearchParams(window.location.search));
+async function startPreview(): Promise<void> {
+  const searchParams = new URLSearchParams(window.location.search);
+  const services = createPreviewServices(searchParams);
+  const createRecords = DATA_SETS[searchParams.get("data") ?? ""];
+  if (createRecords) {
+    const today = getDateInZone(services.clock.getTime(), services.clock.getTimeZone());
+    await loadSampleData(services.storage, () => createRecords(today));
+  }
+  registerRootComponent(() => <App services={services} />);
+}
 
-registerRootComponent(() => <App services={services} />);
+void startPreview();

@@ -63,7 +63,7 @@ export const GOAL_COLORS = {
   violet: { light: "#9333ea", lightText: "#8a2bdf", dark: "#c084fc" },
 };
 
-export const GOAL_TINT_OPACITY: Record<ColorSchemeName, number> = { light: 0.12, dark: 0.18 };
+export const GOAL_TINT_OPACITY: Record<ColorSchemeName, number> = { light: 0.12, dark: 0.15 };
 
 /** One family per weight, because Android does not select a weight of a font loaded at run time. */
 export const FONT_FAMILIES = {
