@@ -21,4 +21,5 @@ export * from "./schedule/scheduleRule";
 export * from "./stats/completion";
 export * from "./stats/goalDays";
 export * from "./stats/unitTotals";
+export * from "./task/recurrence";
 export * from "./text/text";
