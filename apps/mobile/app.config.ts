@@ -5,7 +5,7 @@ const APPLICATION_ID = "app.inchstone.mobile";
 
 // Expo's config loader cannot import src/theme/tokens.ts on Node 20. A test keeps these equal to it.
 const BACKGROUND_COLORS = { light: "#f5f5f4", dark: "#141210" };
-const ACCENT_TEXT_COLORS = { light: "#b45309", dark: "#fbbf24" };
+const ACCENT_TEXT_COLORS = { light: "#a94d08", dark: "#fbbf24" };
 
 export default {
   name: "Inchstone",
