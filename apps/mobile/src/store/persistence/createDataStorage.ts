@@ -2,7 +2,7 @@ import { createMigrate } from "redux-persist";
 import { z } from "zod";
 import type { KeyValueStorage } from "../../platform/services";
 import { type DataState, INITIAL_DATA } from "../data/dataState";
-import { createDataWriter, type DataWriter, VERSION_KEY } from "./createDataWriter";
+import { createDataWriter, type DataWriter, removeKeys, VERSION_KEY } from "./createDataWriter";
 import { MIGRATIONS, STORAGE_VERSION } from "./migrations";
 import { diffRows, fromRows, KEY_PREFIX, type StorageRows, toRows } from "./storageRows";
 
@@ -74,8 +74,7 @@ export function createDataStorage(storage: KeyValueStorage): DataStorage {
     },
 
     async eraseData() {
-      const keys = await listKeys();
-      if (keys.length > 0) await storage.multiRemove(keys);
+      await removeKeys(storage, await listKeys());
       knownKeys.clear();
     },
   };

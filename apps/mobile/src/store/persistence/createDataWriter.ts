@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from "../../platform/services";
 import type { DataState } from "../data/dataState";
 import { STORAGE_VERSION } from "./migrations";
-import { diffRows, KEY_PREFIX, type StorageRows } from "./storageRows";
+import { diffRows, KEY_PREFIX, type StorageRows, toRows } from "./storageRows";
 
 export const VERSION_KEY = `${KEY_PREFIX}version`;
 
@@ -15,6 +15,10 @@ const MIN_VALUE_LENGTH = 1025;
 const MAX_VALUE_LENGTH = 1_500_000;
 
 export type DataWriter = (data: DataState) => Promise<void>;
+
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
 
 function serializeRow(key: string, value: unknown): [string, string] {
   const text = JSON.stringify(value);
@@ -36,6 +40,7 @@ export function createDataWriter(
   unsavedRows: StorageRows,
 ): DataWriter {
   let previousData = initialData;
+  let savedData = initialData;
   // Cleared only on success: on iOS a failed `multiSet` leaves each of its keys in either state.
   const pendingRows = new Map(unsavedRows);
 
@@ -49,9 +54,20 @@ export function createDataWriter(
       .filter(([, value]) => value !== undefined)
       .map(([key, value]) => serializeRow(key, value));
     const removedKeys = rows.filter(([, value]) => value === undefined).map(([key]) => key);
-    // The version is a short value, which makes iOS write its manifest on every call.
-    await storage.multiSet([...pairs, [VERSION_KEY, String(STORAGE_VERSION)]]);
-    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+    try {
+      // The version is a short value, which makes iOS write its manifest on every call.
+      await storage.multiSet([...pairs, [VERSION_KEY, String(STORAGE_VERSION)]]);
+    } catch (error) {
+      // Keys that only a failed write created hold no saved data, so they are removed regardless.
+      const savedRows = toRows(savedData);
+      await removeKeys(
+        storage,
+        removedKeys.filter((key) => !savedRows.has(key)),
+      );
+      throw error;
+    }
+    await removeKeys(storage, removedKeys);
     pendingRows.clear();
+    savedData = data;
   };
 }
