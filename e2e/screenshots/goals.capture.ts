@@ -76,6 +76,7 @@ test("extreme goals", async ({ page }) => {
   await captureScreen(page, "goal-deletion");
   await pressButton(page, "Delete goal");
   await pressButton(page, "All goals");
+  await getButton(page, /^Read/).first().hover();
   await page.mouse.wheel(0, 4000);
   await pressButton(page, /^Marathon/);
   await captureScreen(page, "goal-not-started");

@@ -7,3 +7,7 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+::selection {
+  background: color-mix(in srgb, var(--color-accent) 30%, transparent);
+}

@@ -23,7 +23,7 @@ export function MessageCard({
   const [color, backgroundColor] =
     variant === "success" ? [colors.success, colors.successTint] : [colors.muted, colors.control];
   return (
-    <Card className="py-1.5">
+    <Card className="py-1">
       <ListRow
         leading={<IconTile icon={icon} color={color} backgroundColor={backgroundColor} />}
         title={title}

@@ -31,9 +31,11 @@ export function WeekBarChart({ bars, minimumScale = 0, target }: WeekBarChartPro
   const scale = Math.max(minimumScale, target ?? 0, ...bars.map((bar) => bar.value)) || 1;
   const toHeight = (value: number): number =>
     Math.max((value / scale) * PLOT_HEIGHT, MIN_BAR_HEIGHT);
+  // A week without values shows empty tracks instead of a blank area.
+  const isEmpty = bars.every((bar) => bar.value === 0);
   const data = bars.map((bar, index) => ({
     x: index,
-    y: toHeight(bar.value),
+    y: isEmpty ? PLOT_HEIGHT : toHeight(bar.value),
     label: bar.valueText,
     fill: bar.value > 0 ? bar.color : colors.control,
   }));
@@ -45,7 +47,7 @@ export function WeekBarChart({ bars, minimumScale = 0, target }: WeekBarChartPro
       <View aria-hidden className="pointer-events-none" style={{ height }}>
         {width > 0 && (
           <Svg width={width} height={height}>
-            {target !== undefined && (
+            {target !== undefined && !isEmpty && (
               <Line
                 x1={0}
                 x2={width}

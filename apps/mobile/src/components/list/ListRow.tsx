@@ -33,7 +33,7 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !control,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
-  const className = `min-h-row flex-1 flex-row items-center gap-3 py-2 pl-4 ${control || hasChevron ? "pr-3" : "pr-4"}`;
+  const className = `min-h-row flex-1 flex-row items-center gap-3 py-2.5 pl-4 ${control || hasChevron ? "pr-3" : "pr-4"}`;
   const content = (
     <>
       {icon ? <Icon icon={icon} tone={tone === "text" ? "muted" : tone} /> : leading}

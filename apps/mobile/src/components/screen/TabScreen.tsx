@@ -41,7 +41,7 @@ export function TabScreen({
         }
       >
         <View className="gap-2.5 px-4 pt-3 pb-6">
-          <View className="flex-row items-center gap-2 pl-1">
+          <View className="mb-1 flex-row items-center gap-2 pl-1">
             <View className="flex-1">
               {overline !== undefined && (
                 <Text variant="label" tone="muted">

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/charts/ProgressBar";
@@ -16,12 +16,16 @@ import { getCurrentStreak, StreakBadge } from "../goals/StreakBadge";
 import { listStatusNotes } from "../goals/statusText";
 import { RecentPeriods } from "./RecentPeriods";
 
+/** Below this window width the cells have their own line, so a card keeps its height when met. */
+const SINGLE_LINE_MIN_WIDTH = 360;
+
 /** Memoized: logging one goal leaves every other goal's `summary`, and so its card, untouched. */
 export const GoalCard = memo(function GoalCard({ summary }: { summary: GoalSummary }): ReactNode {
   const { goal, currentPeriod: period } = summary;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const palette = useGoalPalette(goal.color);
+  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH;
   if (!period) return null;
 
   const isMet = period.status === "met";
@@ -45,7 +49,9 @@ export const GoalCard = memo(function GoalCard({ summary }: { summary: GoalSumma
             <StreakBadge {...getCurrentStreak(summary)} />
           </View>
           <ProgressBar fraction={period.total / period.segment.target} color={palette.solid} />
-          <View className="flex-row flex-wrap items-center justify-between gap-1">
+          <View
+            className={`gap-1 ${isSingleLine ? "flex-row flex-wrap items-center justify-between" : "pb-1"}`}
+          >
             <Text variant="caption" tone="muted" className="max-w-full">
               <Text variant="caption" weight="semibold">
                 {formatRatio(formatter, period.total, period.segment.target)}

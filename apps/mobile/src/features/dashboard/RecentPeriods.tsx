@@ -3,13 +3,11 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { GoalSummary } from "../../store/goals/goalSummary";
 import { useGoalPalette } from "../../theme/goalPalette";
-import { useThemeColors } from "../../theme/useThemeColors";
 
 /** Indexes from the end of the period list, oldest first. */
 const CELL_INDEXES = [-7, -6, -5, -4, -3, -2, -1];
 
 export function RecentPeriods({ summary }: { summary: GoalSummary }): ReactNode {
-  const { border } = useThemeColors();
   const { solid } = useGoalPalette(summary.goal.color);
   const periods = listRecentPeriods(summary, CELL_INDEXES.length);
   const isMet = (period: GoalPeriod): boolean => period.status === "met";
@@ -25,11 +23,7 @@ export function RecentPeriods({ summary }: { summary: GoalSummary }): ReactNode 
           <View
             key={index}
             className="size-2 rounded-[3px]"
-            style={
-              period
-                ? { backgroundColor: solid, opacity: isMet(period) ? 0.85 : 0.2 }
-                : { backgroundColor: border }
-            }
+            style={{ backgroundColor: solid, opacity: period && isMet(period) ? 0.85 : 0.2 }}
           />
         );
       })}

@@ -61,7 +61,7 @@ export function describeEntryEffect(
   if (total < target) return { message: progress, meetsTarget: false };
   if (isWeek) return { message: `${progress} and counts toward the week`, meetsTarget: true };
   return {
-    message: `${progress} and meets ${period.endDay === today ? "today’s" : "the"} target`,
+    message: `${progress} and meets ${period.endDay === today ? "today's" : "the"} target`,
     meetsTarget: true,
   };
 }

@@ -74,7 +74,7 @@ export function GoalReminders({ reminders, rule, onChange }: GoalRemindersProps)
     );
     return dueWeekdays.length > 0
       ? formatWeekdays(formatter, dueWeekdays, weekStart)
-      : "Never: the goal isn’t due on its days";
+      : "Never: the goal isn't due on its days";
   }
 
   return (

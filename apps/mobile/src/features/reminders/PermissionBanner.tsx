@@ -10,7 +10,7 @@ export function PermissionBanner(): ReactNode {
   return (
     <Banner
       icon={BellOff}
-      message="Notifications are off, so reminders can’t reach you."
+      message="Notifications are off, so reminders can't reach you."
       action={{
         label: permission === "denied" ? "Open settings" : "Allow",
         onPress: managePermission,

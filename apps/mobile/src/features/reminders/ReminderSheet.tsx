@@ -65,7 +65,7 @@ export function ReminderSheet({
         onChange={(weekdays) => updateReminder({ weekdays })}
       />
       <Text variant="caption" tone="muted" className="mb-1 pl-1">
-        With no day chosen, you’re reminded on every due day.
+        With no day chosen, you're reminded on every due day.
       </Text>
     </Sheet>
   );

@@ -24,7 +24,7 @@ function GoalRateRow({ goal, rate }: { goal: Goal; rate: number | null }): React
       role="button"
       aria-label={`${goal.name}: ${rate === null ? "no result yet" : formatPercent(rate)}`}
       onPress={() => navigation.navigate("GoalDetail", { goalId: goal.id })}
-      className="min-h-touch flex-row items-center gap-2.5 active:opacity-60"
+      className="min-h-touch flex-row items-center gap-2.5 py-1 active:opacity-60"
     >
       <Icon icon={getGoalIcon(goal.icon)} color={solid} />
       <Text weight="medium" numberOfLines={2} className="flex-1">

@@ -75,7 +75,7 @@ export function StatsScreen(): ReactNode {
         <MessageCard
           icon={ChartColumn}
           title="Nothing logged"
-          message="This week's totals appear with its first entry."
+          message="A week's totals appear with its first entry."
         />
       )}
       <GoalRatesCard />
