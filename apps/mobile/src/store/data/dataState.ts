@@ -25,6 +25,8 @@ export type AccountState = {
   userId: string | null;
   /** Null while signed out. */
   email: string | null;
+  /** The email of a session that ended without a sign-out, until the next sign-in. */
+  expiredEmail: string | null;
   /** The `since` of the next pull. It stays a string, because `Date` drops its microseconds. */
   cursor: string | null;
   lastSyncAt: Timestamp | null;
@@ -66,7 +68,14 @@ export const INITIAL_DATA: DataState = {
   entries: {},
   tasks: {},
   completions: {},
-  account: { userId: null, email: null, cursor: null, lastSyncAt: null, isPullIncomplete: false },
+  account: {
+    userId: null,
+    email: null,
+    expiredEmail: null,
+    cursor: null,
+    lastSyncAt: null,
+    isPullIncomplete: false,
+  },
   device: { isReminderOfferPending: false },
 };
 
