@@ -15,7 +15,7 @@ export * from "./goal/revisions";
 export * from "./goal/ruleSegments";
 export * from "./milestone/milestones";
 export * from "./records";
-export * from "./reminder/plannedNotification";
+export * from "./reminder/planNotifications";
 export * from "./schedule/findNextDueDay";
 export * from "./schedule/scheduleRule";
 export * from "./stats/completion";

@@ -71,13 +71,13 @@ export function CalendarDay({
           <View className="absolute -top-px -right-[5px] size-1.5 rounded-sm bg-muted" />
         )}
       </View>
-      <View className="min-h-[14px] flex-row items-center gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-0.5 self-stretch px-0.5">
         {visibleDots.map(({ summary: { goal }, goalDay }) => {
           const color = getGoalPalette(goal.color, scheme).solid;
           return (
             <View
               key={goal.id}
-              className={`size-[7px] rounded-full border-[1.5px] ${day > today ? "opacity-50" : ""}`}
+              className={`my-[3.5px] size-[7px] rounded-full border-[1.5px] ${day > today ? "opacity-50" : ""}`}
               style={{
                 borderColor: color,
                 backgroundColor: goalDay.dot === "filled" ? color : undefined,

@@ -14,7 +14,7 @@ import { MilestoneBadge } from "./MilestoneBadge";
 import { describeMilestone, findNextStreak, MILESTONE_ICONS } from "./milestoneText";
 import { useCelebration } from "./useCelebration";
 
-const CELL_CLASS = "w-1/4 items-center px-0.5";
+const CELL_CLASS = "w-1/4 min-w-[82px] items-center px-0.5";
 const FIRST_LOG: Achievement = { type: "firstLog", threshold: 1 };
 
 function Caption({ title, detail }: { title: string; detail: string }): ReactNode {

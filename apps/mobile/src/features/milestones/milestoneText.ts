@@ -14,7 +14,7 @@ import Sprout from "lucide-react-native/icons/sprout";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { IconComponent } from "../../components/Icon";
 import type { Formatter } from "../../format/createFormatter";
-import { formatCount } from "../../format/units";
+import { formatCount, inflectUnit } from "../../format/units";
 import type { GoalSummary } from "../../store/goals/goalSummary";
 import { describeResult, describeStreak } from "../goals/progressText";
 
@@ -45,8 +45,11 @@ export function describeMilestone(
     }
     case "total": {
       const amount = totalAmount ?? fromHundredths(threshold * toHundredths(summary.goal.target));
-      const quantity = formatter.formatQuantity(amount, totalUnit ?? summary.goal.unit);
-      return { title: `${quantity} in total`, shortTitle: quantity };
+      const unit = totalUnit ?? summary.goal.unit;
+      return {
+        title: `${formatter.formatQuantity(amount, unit)} in total`,
+        shortTitle: `${formatter.formatCompactAmount(amount)} ${inflectUnit(unit, amount)}`,
+      };
     }
   }
 }

@@ -1,3 +1,4 @@
+import { toDayIndex } from "@inchstone/domain";
 import Minus from "lucide-react-native/icons/minus";
 import Sprout from "lucide-react-native/icons/sprout";
 import TrendingDown from "lucide-react-native/icons/trending-down";
@@ -12,6 +13,8 @@ import { Icon, type IconComponent } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import type { Formatter } from "../../format/createFormatter";
 import { formatCount } from "../../format/units";
+import { selectToday } from "../../store/clockSlice";
+import { useAppSelector } from "../../store/hooks";
 import { useThemeColors } from "../../theme/useThemeColors";
 import type { WeekStats } from "./statsSelectors";
 
@@ -35,12 +38,16 @@ function compareWeeks(
 export function WeekCompletionCard({ stats }: { stats: WeekStats }): ReactNode {
   const colors = useThemeColors();
   const formatter = useFormatter();
+  const today = toDayIndex(useAppSelector(selectToday));
   const { metCount, totalCount, rate } = stats.completion;
   const comparison = compareWeeks(formatter, stats);
   const bars = stats.days.map((completion) => ({
     day: completion.day,
     value: completion.rate ?? 0,
-    valueText: completion.rate === null ? "" : formatter.formatPercent(completion.rate),
+    valueText:
+      completion.rate === null || (completion.rate === 0 && completion.day > today)
+        ? ""
+        : formatter.formatPercent(completion.rate),
     color: colors.accent,
   }));
 

@@ -1,7 +1,7 @@
 import { commitChange } from "../data/commitChange";
 import { saveRecords } from "../data/saveRecords";
 import type { AppThunk } from "../storeTypes";
-import { selectActiveReminders } from "./reminderSelectors";
+import { listDisabledReminders } from "./reminderSelectors";
 
 export function setReminderOfferPending(isReminderOfferPending: boolean): AppThunk<Promise<void>> {
   return commitChange(({ data }) => ({
@@ -12,8 +12,6 @@ export function setReminderOfferPending(isReminderOfferPending: boolean): AppThu
 
 export function enableAllReminders(): AppThunk<Promise<void>> {
   return saveRecords((state) => ({
-    reminders: selectActiveReminders(state)
-      .filter((reminder) => !reminder.enabled)
-      .map((reminder) => ({ ...reminder, enabled: true })),
+    reminders: listDisabledReminders(state).map((reminder) => ({ ...reminder, enabled: true })),
   }));
 }

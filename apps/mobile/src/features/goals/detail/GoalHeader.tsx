@@ -12,26 +12,29 @@ import { describeTarget } from "../progressText";
 import { describeStatus, listStatusNotes } from "../statusText";
 import { GoalRing } from "./GoalRing";
 
-function getNameVariant(name: string): "display" | "title" | "heading" {
-  if (name.length <= 7) return "display";
-  return name.length <= 24 ? "title" : "heading";
-}
+/** The longest names that fit beside the ring in the display size and in the title size. */
+const MAX_DISPLAY_LENGTH = 6;
+const MAX_TITLE_LENGTH = 30;
 
 export function GoalHeader({ summary }: { summary: GoalSummary }): ReactNode {
   const { goal } = summary;
   const formatter = useFormatter();
   const palette = useGoalPalette(goal.color);
+  const isLongName = goal.name.length > MAX_TITLE_LENGTH;
   return (
-    <Card className="flex-row items-center gap-4 p-4" style={{ backgroundColor: palette.tint }}>
+    <Card
+      className={`gap-4 p-4 ${isLongName ? "" : "flex-row items-center"}`}
+      style={{ backgroundColor: palette.tint }}
+    >
       <GoalRing summary={summary} />
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${isLongName ? "" : "flex-1"}`}>
         <View className="flex-row items-center gap-1.5">
           <Icon icon={getGoalIcon(goal.icon)} size={17} color={palette.strong} />
           <Text variant="label" className="flex-1" style={{ color: palette.strong }}>
             {goal.customCategory ?? CATEGORY_LABELS[goal.category]}
           </Text>
         </View>
-        <Text role="heading" variant={getNameVariant(goal.name)}>
+        <Text role="heading" variant={goal.name.length <= MAX_DISPLAY_LENGTH ? "display" : "title"}>
           {goal.name}
         </Text>
         <Text tone="muted">{describeTarget(formatter, summary)}</Text>
