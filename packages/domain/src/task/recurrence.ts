@@ -1,10 +1,19 @@
 import { type DayIndex, type DayRange, MAX_DATE, toDayIndex } from "../date/dayIndex";
-import type { LocalDate, ScheduleRule, Task } from "../records";
+import type { LocalDate, Recurrence, ScheduleRule, Task } from "../records";
 import { findNextDueDay } from "../schedule/findNextDueDay";
 import { DAILY_RULE } from "../schedule/scheduleRule";
 
 /** The fields that decide the days on which a task is due. */
 export type TaskRule = Pick<Task, "dueDate" | "recurrence" | "recurWeekdays" | "recurrenceEndDate">;
+
+/** The longest distance, in days, between two consecutive due days. */
+const MAX_GAPS: Record<Recurrence, number> = {
+  none: 0,
+  daily: 1,
+  weekly: 7,
+  monthly: 31,
+  yearly: 366,
+};
 
 export function isRecurring({ recurrence }: Pick<Task, "recurrence">): boolean {
   return recurrence !== "none";
@@ -42,6 +51,13 @@ export function listTaskDueDays(task: TaskRule, range: DayRange): DayIndex[] {
     day = findNextTaskDay(task, day + 1);
   }
   return dueDays;
+}
+
+/** The last due day of a recurring task on or before `toDay`, or null if it has had none. */
+export function findPreviousTaskDay(task: TaskRule, toDay: DayIndex): DayIndex | null {
+  const endDay = Math.min(toDay, toDayIndex(task.recurrenceEndDate ?? MAX_DATE));
+  const startDay = endDay - MAX_GAPS[task.recurrence];
+  return listTaskDueDays(task, { startDay, endDay }).pop() ?? null;
 }
 
 export function isTaskDueOn({ task, date }: { task: TaskRule; date: LocalDate }): boolean {
