@@ -6,6 +6,9 @@ export type DayIndex = number;
 /** Both ends inclusive. */
 export type DayRange = { startDay: DayIndex; endDay: DayIndex };
 
+/** Every entry's date is parsed at start, and a history has few distinct dates. */
+const daysByDate = new Map<LocalDate, DayIndex>();
+
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MIN_DATE: LocalDate = "2000-01-01";
 export const MAX_DATE: LocalDate = "2100-12-31";
@@ -14,8 +17,13 @@ export const MAX_DAY: DayIndex = toDayIndex(MAX_DATE);
 const WEEKDAY_OF_DAY_ZERO = 4;
 
 export function toDayIndex(date: LocalDate): DayIndex {
-  // ECMAScript parses a date-only ISO string as UTC.
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  let day = daysByDate.get(date);
+  if (day === undefined) {
+    // ECMAScript parses a date-only ISO string as UTC. Rounding stores the result as an integer.
+    day = Math.round(Date.parse(date) / MILLISECONDS_PER_DAY);
+    daysByDate.set(date, day);
+  }
+  return day;
 }
 
 export function toLocalDate(day: DayIndex): LocalDate {

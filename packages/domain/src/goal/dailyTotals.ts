@@ -18,43 +18,46 @@ const EMPTY_TOTALS: DailyTotals = {
 };
 
 export function sumEntriesByDay(entries: readonly ProgressEntry[]): DailyTotals {
-  const liveEntries = entries.filter((entry) => !entry.deletedAt);
-  if (liveEntries.length === 0) return EMPTY_TOTALS;
-
-  const days = liveEntries.map((entry) => toDayIndex(entry.date));
+  // This runs over every entry at start. Without a JIT, `forEach` is faster than `for...of`.
   let { startDay, endDay } = EMPTY_TOTALS;
-  for (const day of days) {
+  entries.forEach(({ date, deletedAt }) => {
+    if (deletedAt) return;
+    const day = toDayIndex(date);
     if (day < startDay) startDay = day;
     if (day > endDay) endDay = day;
-  }
+  });
+  if (startDay > endDay) return EMPTY_TOTALS;
 
   const amounts = new Float64Array(endDay - startDay + 1);
   let sum = 0;
-  liveEntries.forEach((entry, entryIndex) => {
-    const index = (days[entryIndex] ?? startDay) - startDay;
-    const amount = toHundredths(entry.amount);
-    amounts[index] = (amounts[index] ?? 0) + amount;
-    sum += amount;
+  entries.forEach(({ date, amount, deletedAt }) => {
+    if (deletedAt) return;
+    const index = toDayIndex(date) - startDay;
+    const hundredths = toHundredths(amount);
+    amounts[index] = (amounts[index] ?? 0) + hundredths;
+    sum += hundredths;
   });
   return { startDay, endDay, amounts, sum };
 }
 
-/** The first part is copied in one block, so merging is fastest with the longest part first. */
+/** A part that starts after all earlier parts is copied in one block, so pass the oldest first. */
 export function mergeDailyTotals(allParts: DailyTotals[]): DailyTotals {
   const parts = allParts.filter((part) => part.sum > 0);
-  const [firstPart, ...otherParts] = parts;
-  if (!firstPart) return EMPTY_TOTALS;
+  if (parts.length === 0) return EMPTY_TOTALS;
 
   const startDay = Math.min(...parts.map((part) => part.startDay));
   const endDay = Math.max(...parts.map((part) => part.endDay));
   const amounts = new Float64Array(endDay - startDay + 1);
-  amounts.set(firstPart.amounts, firstPart.startDay - startDay);
-  for (const part of otherParts) {
-    let index = part.startDay - startDay;
-    for (const amount of part.amounts) {
-      amounts[index] = (amounts[index] ?? 0) + amount;
-      index++;
-    }
+  let lastWrittenDay = -1;
+  for (const part of parts) {
+    const offset = part.startDay - startDay;
+    const addWritten = (amount: number, index: number): number =>
+      amount + (amounts[offset + index] ?? 0);
+    amounts.set(
+      part.startDay > lastWrittenDay ? part.amounts : part.amounts.map(addWritten),
+      offset,
+    );
+    lastWrittenDay = Math.max(lastWrittenDay, part.endDay);
   }
   return { startDay, endDay, amounts, sum: parts.reduce((sum, part) => sum + part.sum, 0) };
 }
