@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { version } from "../package.json";
+import { createApiClient } from "../src/api/createApiClient";
 import { appLifecycle } from "../src/platform/expo/appLifecycle";
 import { clock } from "../src/platform/expo/clock";
 import type { Services } from "../src/platform/services";
@@ -11,8 +12,14 @@ import { downloadFileSharer } from "./standIns/downloadFileSharer";
 import { getBrowserLocale } from "./standIns/getBrowserLocale";
 import { localStorageTokenStore } from "./standIns/localStorageTokenStore";
 
-/** With `notifications=denied` in `searchParams`, notification permission is denied. */
+const DEFAULT_API_PORT = 3000;
+
+/**
+ * With `notifications=denied` in `searchParams`, notification permission is denied. The API is on
+ * the page's host, at `apiPort` if that is given.
+ */
 export function createPreviewServices(searchParams: URLSearchParams): Services {
+  const apiPort = Number(searchParams.get("apiPort") ?? DEFAULT_API_PORT);
   return {
     appVersion: version,
     clock,
@@ -22,6 +29,7 @@ export function createPreviewServices(searchParams: URLSearchParams): Services {
     notifier: createInMemoryNotifier({
       isInitiallyDenied: searchParams.get("notifications") === "denied",
     }),
+    apiClient: createApiClient(`http://${window.location.hostname}:${apiPort}`),
     tokenStore: localStorageTokenStore,
     fileSharer: downloadFileSharer,
     networkMonitor: browserNetworkMonitor,

@@ -1,5 +1,6 @@
 import type { PlannedNotification, ReminderOwner } from "@inchstone/domain";
 import type { ComponentType } from "react";
+import type { ApiClient } from "../api/apiTypes";
 
 export type Unsubscribe = () => void;
 
@@ -79,6 +80,7 @@ export type Services = {
   getLocale(): Locale;
   storage: KeyValueStorage;
   notifier: Notifier;
+  apiClient: ApiClient;
   tokenStore: TokenStore;
   fileSharer: FileSharer;
   networkMonitor: NetworkMonitor;

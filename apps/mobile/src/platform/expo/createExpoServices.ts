@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { Platform } from "react-native";
 import { version } from "../../../package.json";
+import { createApiClient } from "../../api/createApiClient";
 import type { Services } from "../services";
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
 import { appLifecycle } from "./appLifecycle";
@@ -22,6 +23,7 @@ export function createExpoServices(): Services {
     getLocale,
     storage: AsyncStorage,
     notifier: createNotifier(),
+    apiClient: createApiClient(process.env.EXPO_PUBLIC_API_URL),
     tokenStore,
     fileSharer,
     networkMonitor: createNetworkMonitor(),
