@@ -22,7 +22,7 @@ export const buildId = (number: number) =>
   `00000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
 
 export const GOAL_ID = buildId(1);
-export const SCHEDULE_ID = buildId(2);
+const SCHEDULE_ID = buildId(2);
 export const TASK_ID = buildId(3);
 
 let idCounter = 1000;
