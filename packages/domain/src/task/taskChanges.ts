@@ -145,3 +145,20 @@ export function planSeriesMove(
     ],
   };
 }
+
+/** The completion of the copy is deleted with it, because another move would reuse `copyId`. */
+export function planSeriesMoveUndo(
+  context: TaskContext,
+  occurrence: TaskOccurrence,
+  copyId: string,
+  now: Timestamp,
+): TaskChanges {
+  const restored = planCompletion(context, occurrence, now);
+  const copy = context.tasksById.get(copyId);
+  if (!copy) return { tasks: [], completions: restored };
+  const openCopy = { task: copy, date: getOneTimeDate(copy), completedAt: null };
+  return {
+    tasks: [{ ...copy, deletedAt: now }],
+    completions: [...restored, ...planCompletion(context, openCopy, now)],
+  };
+}

@@ -1,96 +1,29 @@
-import { isRecurring, isSeriesOccurrence } from "@inchstone/domain";
 import type { StaticScreenProps } from "@react-navigation/native";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import Flag from "lucide-react-native/icons/flag";
-import Info from "lucide-react-native/icons/info";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
-import { useFormatter } from "../../components/appContexts";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { DateRow } from "../../components/form/DateRow";
-import { IconButton } from "../../components/IconButton";
-import { ListCard } from "../../components/list/ListCard";
-import { ListRow } from "../../components/list/ListRow";
-import { SectionHeader } from "../../components/SectionHeader";
+import { type ReactNode, useState } from "react";
+import { EmptyState } from "../../components/EmptyState";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
-import { selectToday } from "../../store/clockSlice";
-import { useAppSelector } from "../../store/hooks";
-import { selectTasksEnabled } from "../../store/settings";
-import { DueFields } from "./editor/DueFields";
-import { RepeatCard } from "./editor/RepeatCard";
-import { TitleCard } from "./editor/TitleCard";
+import { useAppStore } from "../../store/hooks";
+import { selectTaskContext } from "../../store/tasks/taskContext";
+import { TaskEditor } from "./editor/TaskEditor";
 import type { TaskEditorParams } from "./editor/useEditedTask";
-import { useTaskEditor } from "./editor/useTaskEditor";
 
 export type { TaskEditorParams };
 
-export function TaskEditorScreen({ route }: StaticScreenProps<TaskEditorParams>): ReactNode {
-  const { formatDate } = useFormatter();
-  const today = useAppSelector(selectToday);
-  const tasksEnabled = useAppSelector(selectTasksEnabled);
-  const editor = useTaskEditor(route.params);
-  const { form, fieldProps, isNew, task, occurrence, submitForm } = editor;
-  const { values, errors, onChange } = fieldProps;
-
-  const endRow = isRecurring(values) && (
-    <DateRow
-      icon={Flag}
-      title="Ends"
-      date={values.recurrenceEndDate}
-      defaultDate={values.dueDate && values.dueDate > today ? values.dueDate : today}
-      emptyLabel="Never"
-      error={errors.recurrenceEndDate?.message}
-      onChange={(recurrenceEndDate) => onChange({ recurrenceEndDate })}
-    />
+export function TaskEditorScreen({
+  route: { params },
+}: StaticScreenProps<TaskEditorParams>): ReactNode {
+  const store = useAppStore();
+  // A delivered notification can outlive its task. A later deletion keeps the form and its edits.
+  const [isMissing] = useState(
+    () =>
+      params.taskId !== undefined &&
+      !selectTaskContext(store.getState()).tasksById.has(params.taskId),
   );
-  const moveRow = occurrence && !editor.isRuleEdited && (
-    <ListRow
-      icon={CalendarClock}
-      title={
-        isSeriesOccurrence(occurrence)
-          ? `Move ${formatDate(occurrence.date)} to another day`
-          : "Move to another day"
-      }
-      onPress={() => editor.requestMove(occurrence)}
-    />
-  );
-  const deleteButton = task && (
-    <IconButton
-      label="Delete"
-      icon={Trash}
-      variant="danger"
-      onPress={() => editor.requestDeletion(task)}
-    />
-  );
-
+  if (!isMissing) return <TaskEditor {...params} />;
   return (
-    <ScrollScreen
-      title={isNew ? "New task" : "Edit task"}
-      dismissLabel="Close"
-      actions={deleteButton}
-      submitCount={form.formState.submitCount}
-      footer={<Button label="Save" isBusy={form.formState.isSubmitting} onPress={submitForm} />}
-    >
-      {!isNew && !task && (
-        <Banner icon={Info} message="This task was deleted on another device. Save to keep it." />
-      )}
-      {!tasksEnabled && (
-        <Banner
-          icon={Info}
-          message="Tasks are off. Turn them on in Settings to see this task again."
-        />
-      )}
-      <TitleCard form={form} isNew={isNew} occurrence={occurrence} onSubmit={submitForm} />
-      <DueFields {...fieldProps} />
-      <SectionHeader title="Repeat" />
-      <RepeatCard {...fieldProps} storedTask={task} />
-      {(endRow || moveRow) && (
-        <ListCard>
-          {endRow}
-          {moveRow}
-        </ListCard>
-      )}
+    <ScrollScreen dismissLabel="Close">
+      <EmptyState icon={Trash} title="This task was deleted" message="It won't remind you again." />
     </ScrollScreen>
   );
 }

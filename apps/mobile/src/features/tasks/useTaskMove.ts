@@ -15,7 +15,7 @@ import { selectTaskContext } from "../../store/tasks/taskContext";
 import {
   moveOneTimeTask,
   moveSeriesOccurrence,
-  restoreOccurrence,
+  undoSeriesMove,
 } from "../../store/tasks/taskThunks";
 import { useUndoableSave } from "./useUndoableSave";
 
@@ -87,7 +87,7 @@ export function useTaskMove(): TaskMove {
     const copyId = getMovedCopyId(selectTaskContext(store.getState()), occurrence);
     return saveWithUndo({
       change: moveSeriesOccurrence(occurrence, date),
-      undo: restoreOccurrence(occurrence, copyId),
+      undo: undoSeriesMove(occurrence, copyId),
       message,
     });
   }

@@ -5,6 +5,7 @@ import {
   type LocalDate,
   planCompletion,
   planSeriesMove,
+  planSeriesMoveUndo,
   planTaskEdit,
   type Task,
   type TaskFields,
@@ -99,13 +100,18 @@ export function moveSeriesOccurrence(
   });
 }
 
-/** Gives `occurrence` its earlier `completedAt` back, and deletes the copy that a move created. */
-export function restoreOccurrence(
-  occurrence: TaskOccurrence,
-  movedCopyId?: string,
-): AppThunk<Promise<void>> {
+/** Stores the `completedAt` of `occurrence` again, which undoes a skip or an uncheck. */
+export function restoreOccurrence(occurrence: TaskOccurrence): AppThunk<Promise<void>> {
   return saveRecords((state, now) => ({
-    tasks: movedCopyId ? planDeletedAt(state, movedCopyId, now) : [],
     completions: planCompletion(selectTaskContext(state), occurrence, now),
   }));
+}
+
+export function undoSeriesMove(
+  occurrence: TaskOccurrence,
+  copyId: string,
+): AppThunk<Promise<void>> {
+  return saveRecords((state, now) =>
+    planSeriesMoveUndo(selectTaskContext(state), occurrence, copyId, now),
+  );
 }

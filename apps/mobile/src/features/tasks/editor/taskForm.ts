@@ -19,8 +19,6 @@ import type { TaskInput } from "../../../store/tasks/taskThunks";
 
 export type TaskForm = UseFormReturn<TaskInput>;
 
-export const RULE_FIELDS = ["dueDate", "recurrence", "recurWeekdays", "recurrenceEndDate"] as const;
-
 /** A new task needs only a title. */
 export function createBlankInput(id: string, dueDate: LocalDate): TaskInput {
   return {

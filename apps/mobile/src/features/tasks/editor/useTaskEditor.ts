@@ -6,29 +6,25 @@ import { saveTask, type TaskInput } from "../../../store/tasks/taskThunks";
 import { useSave } from "../../useSave";
 import { useTaskDeletion } from "../useTaskDeletion";
 import { useTaskMove } from "../useTaskMove";
-import { RULE_FIELDS, type TaskForm } from "./taskForm";
 import { type EditedTask, type TaskEditorParams, useEditedTask } from "./useEditedTask";
-import { type TaskFieldProps, useTaskForm } from "./useTaskForm";
+import { type TaskFormState, useTaskForm } from "./useTaskForm";
 
-type TaskEditor = EditedTask & {
-  form: TaskForm;
-  fieldProps: TaskFieldProps;
-  /** True while unsaved edits change the due days, which may no longer include the occurrence. */
-  isRuleEdited: boolean;
-  submitForm(): Promise<void>;
-  requestMove(occurrence: TaskOccurrence): Promise<void>;
-  requestDeletion(task: Task): Promise<void>;
-};
+type TaskEditorState = EditedTask &
+  TaskFormState & {
+    submitForm(): Promise<void>;
+    requestMove(occurrence: TaskOccurrence): Promise<void>;
+    requestDeletion(task: Task): Promise<void>;
+  };
 
-export function useTaskEditor(params: TaskEditorParams): TaskEditor {
+export function useTaskEditor(params: TaskEditorParams): TaskEditorState {
   const navigation = useNavigation();
   const saveChange = useSave();
   const requestTaskDeletion = useTaskDeletion();
   const { requestMoveDate, moveOccurrence } = useTaskMove();
   const edited = useEditedTask(params);
   const [snapshot, setSnapshot] = useState<EditedTask | null>(null);
-  const { form, fieldProps } = useTaskForm(edited);
-  const { isDirty, dirtyFields } = form.formState;
+  const { form, fieldProps, isRuleEdited } = useTaskForm(edited);
+  const { isDirty } = form.formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   /** Closes the editor if `action` succeeds. It shows a snapshot meanwhile, so that no row shifts. */
@@ -56,7 +52,7 @@ export function useTaskEditor(params: TaskEditorParams): TaskEditor {
     ...(snapshot ?? edited),
     form,
     fieldProps,
-    isRuleEdited: RULE_FIELDS.some((name) => dirtyFields[name]),
+    isRuleEdited,
     submitForm: form.handleSubmit((input) => closeAfter(() => saveInput(input))),
     requestMove: (occurrence) =>
       form.handleSubmit((input) => closeAfter(() => saveAndMove(input, occurrence)))(),

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { isRecurring } from "@inchstone/domain";
 import { useState } from "react";
 import { type FieldErrors, useForm } from "react-hook-form";
+import { shallowEqual } from "react-redux";
 import { useFormatter } from "../../../components/appContexts";
 import { selectToday } from "../../../store/clockSlice";
 import { useAppSelector, useAppStore } from "../../../store/hooks";
@@ -12,7 +13,6 @@ import {
   createBlankInput,
   createTaskSchema,
   findFirstDate,
-  RULE_FIELDS,
   type TaskForm,
   toTaskInput,
 } from "./taskForm";
@@ -25,10 +25,16 @@ export type TaskFieldProps = {
   onChange(change: Partial<TaskInput>): void;
 };
 
-export function useTaskForm({ taskId, date, task }: EditedTask): {
+export type TaskFormState = {
   form: TaskForm;
   fieldProps: TaskFieldProps;
-} {
+  /** True while unsaved edits change the due days, which may no longer include the occurrence. */
+  isRuleEdited: boolean;
+};
+
+const RULE_FIELDS = ["dueDate", "recurrence", "recurWeekdays", "recurrenceEndDate"] as const;
+
+export function useTaskForm({ taskId, date, task }: EditedTask): TaskFormState {
   const store = useAppStore();
   const formatter = useFormatter();
   const today = useAppSelector(selectToday);
@@ -49,15 +55,17 @@ export function useTaskForm({ taskId, date, task }: EditedTask): {
     const series = isRecurring(defaultValues)
       ? { startDate: defaultValues.dueDate, occurrenceDate: date }
       : null;
-    const values = applyFieldChange(form.getValues(), change, today, series);
+    const nextValues = applyFieldChange(form.getValues(), change, today, series);
     for (const name of [...RULE_FIELDS, "dueTime", "reminder"] as const) {
-      form.setValue(name, values[name], { shouldDirty: true });
+      form.setValue(name, nextValues[name], { shouldDirty: true });
     }
     if (form.formState.isSubmitted) void form.trigger();
   }
 
+  const values = form.watch();
   return {
     form,
-    fieldProps: { values: form.watch(), errors: form.formState.errors, onChange: changeFields },
+    fieldProps: { values, errors: form.formState.errors, onChange: changeFields },
+    isRuleEdited: RULE_FIELDS.some((name) => !shallowEqual(values[name], defaultValues[name])),
   };
 }
