@@ -19,7 +19,7 @@ import { useTaskToggle } from "./useTaskToggle";
 
 /** The occurrence is spread into the props, so that `memo` skips a row that has not changed. */
 type TaskRowProps = TaskOccurrence & {
-  /** Shown at the end of the row. */
+  /** Shown at the end of the row, or below the title if both do not fit on one line. */
   detail: string;
   subtitle?: string;
   /** Receives the occurrence as it is before the checkbox changes it. */
@@ -79,10 +79,10 @@ export const TaskRow = memo(function TaskRow({
         <Pressable
           role="button"
           onPress={() => navigation.navigate("TaskEditor", { taskId: task.id, date })}
-          className="flex-1 flex-row items-center gap-3 py-2 pr-4 active:opacity-60"
+          className="flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2 pr-4 active:opacity-60"
           {...toAccessibilityProps(actions)}
         >
-          <View className="flex-1">
+          <View className="max-w-full">
             <Text
               weight="medium"
               tone={isDone ? "muted" : openTone}
@@ -98,11 +98,7 @@ export const TaskRow = memo(function TaskRow({
             )}
           </View>
           {detail !== "" && (
-            <Text
-              variant="caption"
-              tone={isTaskOverdue ? "danger" : "muted"}
-              className="max-w-[46%] text-right"
-            >
+            <Text variant="caption" tone={isTaskOverdue ? "danger" : "muted"}>
               {detail}
             </Text>
           )}

@@ -62,7 +62,7 @@ export function RepeatCard({ values, errors, onChange, storedTask }: RepeatCardP
           Repeats {describeRecurrence(formatter, values, weekStart)}
           {exceedsShortMonths && ", or on the last day of a shorter one"}.
           {isStartPostponed &&
-            ` The change starts ${formatter.formatInlineDate(firstDate, "on")}; days you completed stay on the calendar.`}
+            `\nThe change starts ${formatter.formatInlineDate(firstDate, "on")}. Days you completed stay on the calendar.`}
         </Text>
       )}
     </Card>

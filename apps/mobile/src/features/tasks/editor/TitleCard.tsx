@@ -58,7 +58,7 @@ export function TitleCard({ form, isNew, occurrence, onSubmit }: TitleCardProps)
           // react-native-web reads only this older name of `submitBehavior`.
           blurOnSubmit
           onSubmitEditing={() => onSubmit()}
-          className="px-4 pt-4 pb-4 font-semibold text-title"
+          className="px-4 py-4 font-semibold text-title"
         />
         {fieldState.error && (
           <View className="-mt-2 px-4 pb-3">
