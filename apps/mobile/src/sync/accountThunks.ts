@@ -50,8 +50,8 @@ export function saveSignIn({ id, email }: ApiSchemas["User"]): AppThunk<Promise<
 /** Keeps the records, `userId` and cursor. No page can follow, so milestones stop waiting. */
 export function saveSignOut(cause: "requested" | "expired"): AppThunk<Promise<void>> {
   return commitChange(({ data }) => {
-    if (data.account.email === null) return data;
-    const expiredEmail = cause === "expired" ? data.account.email : null;
+    const lastEmail = data.account.email ?? data.account.expiredEmail;
+    const expiredEmail = cause === "expired" ? lastEmail : null;
     return mergeAccount(data, { email: null, expiredEmail, isPullIncomplete: false });
   });
 }

@@ -1,6 +1,6 @@
 import { buildEntry } from "@inchstone/domain/test/builders";
 import { describe, expect, test, vi } from "vitest";
-import { dropRequest } from "../fakes/fakeApiClient";
+import { dropRequest, dropResponse } from "../fakes/fakeApiClient";
 import { buildGoalRecords } from "../goalRecords";
 import {
   createDevice,
@@ -97,6 +97,14 @@ describe("sign-out", () => {
     const device = await createSignedInDevice();
     device.server.usersByToken.clear();
     await device.signOut();
+    expect(device.getAccount()).toMatchObject({ email: null, expiredEmail: null });
+  });
+
+  test("finished locally after a lost response is not reported as an expiry", async () => {
+    const device = await createSignedInDevice();
+    device.apiClient.interceptOnce("signOut", dropResponse);
+    await device.signOut().catch(settlePromises);
+    await device.signOutLocally();
     expect(device.getAccount()).toMatchObject({ email: null, expiredEmail: null });
   });
 
