@@ -90,6 +90,14 @@ test("sign-in", async ({ page }) => {
   }
 });
 
+test("a code that was just sent", async ({ page }) => {
+  const handlers = await openAppWithRoutes(page, "");
+  handlers["POST /auth/request-code"] = sendError(429, "code_cooldown", { retryAfterSeconds: 42 });
+  await openSignIn(page);
+  await submitEmail(page, LONG_EMAIL);
+  await captureScreen(page, "sign-in-code-cooldown");
+});
+
 test("first upload", async ({ page }) => {
   const handlers = await openAppWithRoutes(page);
   handlers["POST /sync"] = answerInOrder(sendJson(NO_CHANGES), holdRequest);

@@ -7,7 +7,7 @@ type MethodName = keyof ApiClient;
 /** Stands between the phone and the server. `sendRequest` delivers the request. */
 type Interceptor = (sendRequest: () => Promise<unknown>) => Promise<unknown>;
 
-export type FakeApiClient = ApiClient & {
+type FakeApiClient = ApiClient & {
   server: FakeServer;
   /** The name of each method called, in order. */
   calls: MethodName[];

@@ -8,6 +8,7 @@ import {
 } from "@inchstone/domain/test/builders";
 import { describe, expect, test, vi } from "vitest";
 import { selectGoalSummary } from "../../src/store/goals/goalSelectors";
+import { completeEndedGoals } from "../../src/store/goals/goalThunks";
 import { selectNextCelebration } from "../../src/store/milestones/milestoneSelectors";
 import { markMilestonesSeen } from "../../src/store/milestones/milestoneThunks";
 import { dropRequest } from "../fakes/fakeApiClient";
@@ -53,6 +54,20 @@ test("entries of two devices add up to one streak and its milestone", async () =
   expect(getCelebration(first)).toMatchObject({ type: "streak", threshold: 3 });
 });
 
+test("a save before the first pull after sign-in repeats no celebration", async () => {
+  const [first, second] = await createDevicePair();
+  await second.signOut();
+  await first.saveChanges({ entries: [buildEntry()] });
+  await first.store.dispatch(markMilestonesSeen(GOAL_ID));
+  await first.requestSync();
+  second.apiClient.interceptOnce("pullChanges", dropRequest);
+  await second.signInAs(EMAIL);
+
+  await second.saveChanges({ entries: [buildEntry()] });
+
+  expect(getCelebration(second)).toBeUndefined();
+});
+
 test("a page that storage refuses is pulled again after a restart", async () => {
   const [first, second] = await createDevicePair();
   await first.saveChanges({ entries: [buildEntry()] });
@@ -81,6 +96,9 @@ describe("a pull of several pages", () => {
     const device = await createNewPhone({ endDate: "2027-01-10" });
     const celebrations = [];
     device.store.subscribe(() => celebrations.push(getCelebration(device)));
+    // The app checks for ended goals every minute, which can fall between two pages.
+    device.apiClient.interceptors.pullChanges = (sendRequest) =>
+      device.store.dispatch(completeEndedGoals()).then(sendRequest);
 
     await device.signInAs(EMAIL);
 
