@@ -1,7 +1,7 @@
 import { type DayIndex, getWeekday } from "@inchstone/domain";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg, { Line, Rect, Text as SvgText } from "react-native-svg";
 import { VictoryBar } from "victory-native";
 import { FONT_FAMILIES, FONT_SIZES } from "../../theme/tokens";
 import { useThemeColors } from "../../theme/useThemeColors";
@@ -22,6 +22,41 @@ const PLOT_HEIGHT = 96;
 const LABEL_HEIGHT = 22;
 const MIN_BAR_HEIGHT = 6;
 const MAX_CORNER_RADIUS = 8;
+const BAR_WIDTH = 26;
+
+/** Victory supplies the props. `x` and `y` are the top centre of the bar; `datum.y` is its height. */
+type LabeledBarProps = {
+  x?: number;
+  y?: number;
+  datum?: { y: number; fill: string; valueText: string };
+};
+
+function LabeledBar({ x = 0, y = 0, datum }: LabeledBarProps): ReactNode {
+  const colors = useThemeColors();
+  if (!datum) return null;
+  return (
+    <>
+      <Rect
+        x={x - BAR_WIDTH / 2}
+        y={y}
+        width={BAR_WIDTH}
+        height={datum.y}
+        rx={Math.min(datum.y / 2, MAX_CORNER_RADIUS)}
+        fill={datum.fill}
+      />
+      <SvgText
+        x={x}
+        y={y - 6}
+        textAnchor="middle"
+        fill={colors.text}
+        fontFamily={FONT_FAMILIES.semibold}
+        fontSize={FONT_SIZES.caption[0]}
+      >
+        {datum.valueText}
+      </SvgText>
+    </>
+  );
+}
 
 export function WeekBarChart({ bars, minimumScale = 0, target }: WeekBarChartProps): ReactNode {
   const colors = useThemeColors();
@@ -36,11 +71,9 @@ export function WeekBarChart({ bars, minimumScale = 0, target }: WeekBarChartPro
   const data = bars.map((bar, index) => ({
     x: index,
     y: isEmpty ? PLOT_HEIGHT : toHeight(bar.value),
-    label: bar.valueText,
+    valueText: bar.valueText,
     fill: bar.value > 0 ? bar.color : colors.control,
   }));
-  const getCornerRadius = ({ datum }: { datum?: { y: number } }): number =>
-    Math.min((datum?.y ?? 0) / 2, MAX_CORNER_RADIUS);
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} className="gap-1.5">
@@ -64,17 +97,7 @@ export function WeekBarChart({ bars, minimumScale = 0, target }: WeekBarChartPro
               padding={{ top: LABEL_HEIGHT }}
               domain={{ x: [-0.5, bars.length - 0.5], y: [0, PLOT_HEIGHT] }}
               data={data}
-              barWidth={26}
-              cornerRadius={{ top: getCornerRadius, bottom: getCornerRadius }}
-              style={{
-                data: { fill: ({ datum }) => datum.fill },
-                labels: {
-                  fill: colors.text,
-                  fontFamily: FONT_FAMILIES.semibold,
-                  fontSize: FONT_SIZES.caption[0],
-                  padding: 5,
-                },
-              }}
+              dataComponent={<LabeledBar />}
             />
           </Svg>
         )}
