@@ -25,7 +25,7 @@ test("swiping an entry reveals Delete", async ({ page }) => {
   await page.mouse.move(100, (await row.boundingBox()).y + 20, { steps: 10 });
   await page.mouse.up();
 
-  await page.getByText("Delete", { exact: true }).first().click();
+  await page.getByText("Delete", { exact: true }).filter({ visible: true }).first().click();
 
   await expect(page.getByText("Deleted 15 pages")).toBeVisible();
 });

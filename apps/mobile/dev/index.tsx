@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { App } from "../src/App";
 import { createPreviewServices } from "./createPreviewServices";
 import { DATA_SETS, loadSampleData } from "./sampleData/loadSampleData";
+import { suppressClickAfterDrag } from "./standIns/suppressClickAfterDrag";
 
 async function startPreview(): Promise<void> {
   const searchParams = new URLSearchParams(window.location.search);
@@ -13,7 +14,10 @@ async function startPreview(): Promise<void> {
   if (createRecords) {
     const today = getDateInZone(services.clock.getTime(), services.clock.getTimeZone());
     await loadSampleData(services.storage, () => createRecords(today));
+    // The sample data has enabled reminders.
+    await services.notifier.requestPermission();
   }
+  suppressClickAfterDrag();
   registerRootComponent(() => <App services={services} />);
 }
 

@@ -8,8 +8,8 @@ type SectionHeaderProps = { title: string; detail?: string; action?: TextButtonP
 /** Its negative margin cancels the gap that a screen leaves before the next card. */
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
-    <View className="-mb-2.5 min-h-touch flex-row items-center gap-3 px-1">
-      <Text role="heading" variant="heading" className="flex-1">
+    <View className="-mb-2.5 min-h-touch flex-row flex-wrap content-center items-center gap-x-3 px-1">
+      <Text role="heading" variant="heading" className="grow">
         {title}
       </Text>
       {detail !== undefined && (

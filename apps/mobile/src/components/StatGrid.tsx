@@ -32,7 +32,13 @@ export function StatGrid({ stats }: { stats: Stat[] }): ReactNode {
               {value}
             </Text>
           </View>
-          <Text variant="caption" tone="muted" numberOfLines={2} className="text-center">
+          <Text
+            variant="caption"
+            tone="muted"
+            isConstrained
+            numberOfLines={2}
+            className="text-center"
+          >
             {label}
           </Text>
         </View>

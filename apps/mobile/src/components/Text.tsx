@@ -30,6 +30,9 @@ const TONE_CLASSES = {
 
 const CONSTRAINED_FONT_SCALE = 1.25;
 
+/** Android scales `lineHeight` past `maxFontSizeMultiplier`, so constrained text uses the font's. */
+const FONT_LINE_HEIGHT = { lineHeight: undefined, includeFontPadding: false };
+
 export type TextTone = keyof typeof TONE_CLASSES;
 
 type TextProps = NativeTextProps & {
@@ -46,12 +49,14 @@ export function Text({
   tone = "text",
   isConstrained = variant === "display",
   className = "",
+  style,
   ...props
 }: TextProps): ReactNode {
   return (
     <NativeText
       className={`${VARIANTS[variant].sizeClass} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       maxFontSizeMultiplier={isConstrained ? CONSTRAINED_FONT_SCALE : undefined}
+      style={[isConstrained && FONT_LINE_HEIGHT, style]}
       {...props}
     />
   );

@@ -47,14 +47,16 @@ export function createDateFormatter(
   { languageTag, uses24HourClock }: Locale,
   today: LocalDate,
 ): DateFormatter {
+  // Hermes on iOS passes the `calendar` option to Foundation unmapped, so the tag carries it.
+  const [baseTag, extensions] = languageTag.split("-u-");
+  const gregorianTag = [baseTag, "u-ca-gregory", extensions].filter(Boolean).join("-");
   const formats = new Map<string, Intl.DateTimeFormat>();
 
   /** Local dates and times carry no zone, so they are formatted as UTC. */
   function formatUtc(time: number, options: Intl.DateTimeFormatOptions): string {
     const key = JSON.stringify(options);
     const format =
-      formats.get(key) ??
-      new Intl.DateTimeFormat(languageTag, { ...options, calendar: "gregory", timeZone: "UTC" });
+      formats.get(key) ?? new Intl.DateTimeFormat(gregorianTag, { ...options, timeZone: "UTC" });
     formats.set(key, format);
     return format.format(time);
   }

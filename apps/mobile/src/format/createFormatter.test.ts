@@ -64,3 +64,12 @@ test.each([
 ])("with uses24HourClock %s, 14:30 matches %s", (uses24HourClock, expected) => {
   expect(buildFormatter("en-US", uses24HourClock).formatTime("14:30")).toMatch(expected);
 });
+
+test.each(["th-TH", "en-US-u-ca-buddhist"])(
+  "dates in %s use the Gregorian calendar",
+  (languageTag) => {
+    expect(
+      buildFormatter(languageTag).formatDateFields("2027-01-14", { year: "numeric" }),
+    ).toContain("2027");
+  },
+);

@@ -9,6 +9,8 @@ export type NumberFormatter = {
   formatAmountInput(amount: number): string;
   /** "10.4k", rounded down so that an unmet total never reads as its target. */
   formatCompactAmount(amount: number): string;
+  /** In full up to "9,999", and compact above. */
+  formatShortAmount(amount: number): string;
   /** "1 page", "5 pages" */
   formatQuantity(amount: number, unit: string): string;
   /** "88%", or "–" for null. Only 0 gives "0%" and only 1 gives "100%". */
@@ -28,15 +30,20 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     useGrouping: false,
   });
   const percentFormat = new Intl.NumberFormat(languageTag, { style: "percent" });
+
+  function formatCompactAmount(amount: number): string {
+    const scale = COMPACT_SUFFIXES.find(({ divisor }) => amount >= divisor);
+    if (!scale) return amountFormat.format(amount);
+    return amountFormat.format(Math.floor((amount * 10) / scale.divisor) / 10) + scale.suffix;
+  }
+
   return {
     groupingSeparator: normalizeDigits(amountFormat.format(10_000)).replace(/\d/g, ""),
     formatAmount: (amount) => amountFormat.format(amount),
     formatAmountInput: (amount) => inputFormat.format(amount),
-    formatCompactAmount(amount) {
-      const scale = COMPACT_SUFFIXES.find(({ divisor }) => amount >= divisor);
-      if (!scale) return amountFormat.format(amount);
-      return amountFormat.format(Math.floor((amount * 10) / scale.divisor) / 10) + scale.suffix;
-    },
+    formatCompactAmount,
+    formatShortAmount: (amount) =>
+      amount < 10_000 ? amountFormat.format(amount) : formatCompactAmount(amount),
     formatQuantity: (amount, unit) => `${amountFormat.format(amount)} ${inflectUnit(unit, amount)}`,
     formatPercent(rate) {
       if (rate === null) return "–";

@@ -4,7 +4,7 @@ import ChartColumn from "lucide-react-native/icons/chart-no-axes-column";
 import Settings from "lucide-react-native/icons/settings";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { Icon, type IconComponent } from "../components/Icon";
 import { Text } from "../components/Text";
 import type { TabRoutes } from "./routes";
@@ -19,7 +19,8 @@ const TAB_ICONS: Record<keyof TabRoutes, IconComponent> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View
-      role="tablist"
+      // VoiceOver announces tabs only inside a "tabbar", a role that Android rejects.
+      accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
       className="flex-row border-border border-t bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}
     >
@@ -49,7 +50,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             >
               {route.name}
             </Text>
-            <View className={`h-[3px] w-4 rounded-full ${isSelected ? "bg-accent" : ""}`} />
+            <View
+              // Android loses the radius of a flattened view that gains a background.
+              collapsable={false}
+              className={`h-[3px] w-4 rounded-full ${isSelected ? "bg-accent" : ""}`}
+            />
           </Pressable>
         );
       })}

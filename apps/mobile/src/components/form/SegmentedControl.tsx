@@ -34,6 +34,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-touch shrink grow py-[3px] active:opacity-60"
           >
             <View
+              // Android loses the radius of a flattened view that gains a background.
+              collapsable={false}
               className={`grow items-center justify-center rounded-[11px] ${options.length > 3 ? "" : "px-2.5"} ${isSelected ? "bg-surface" : ""}`}
               style={isSelected ? CARD_SHADOW : undefined}
             >

@@ -1,11 +1,10 @@
-import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -13,6 +12,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "../Text";
+import { SheetScrollView } from "./SheetScrollView";
 import { useBackButton } from "./useBackButton";
 
 const DISMISS_DISTANCE = 80;
@@ -30,7 +30,7 @@ type SheetProps = {
 /** A bottom sheet, to be shown with `useOverlay`. */
 export function Sheet({ header, footer, onDismiss, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
+  const dragOffset = useSharedValue(useWindowDimensions().height);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -41,6 +41,9 @@ export function Sheet({ header, footer, onDismiss, children }: SheetProps): Reac
       if (translationY > DISMISS_DISTANCE) onDismiss();
     });
   useBackButton(onDismiss);
+
+  // Not `SlideInDown`, which ends at the position that the sheet had before the keyboard opened.
+  useEffect(() => dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION })), [dragOffset]);
 
   return (
     <>
@@ -57,13 +60,13 @@ export function Sheet({ header, footer, onDismiss, children }: SheetProps): Reac
         style={[styles.container, { paddingTop: insets.top + 8 }]}
       >
         <Animated.View
-          entering={SlideInDown.duration(TRANSITION_DURATION)}
           exiting={SlideOutDown.duration(TRANSITION_DURATION)}
           style={styles.shrinkable}
         >
           <Animated.View style={[styles.shrinkable, dragStyle]}>
             <View
               role="dialog"
+              collapsable={false}
               onAccessibilityEscape={() => onDismiss()}
               className="shrink rounded-t-sheet bg-surface"
               style={{ paddingBottom: insets.bottom + 14 }}
@@ -80,9 +83,7 @@ export function Sheet({ header, footer, onDismiss, children }: SheetProps): Reac
                   )}
                 </View>
               </GestureDetector>
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                <View className="gap-3 px-4 pt-1">{children}</View>
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
               {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
             </View>
           </Animated.View>

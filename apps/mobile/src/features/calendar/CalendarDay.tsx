@@ -62,7 +62,11 @@ export function CalendarDay({
       className="min-h-[54px] items-center pt-1 active:opacity-60"
     >
       <View>
-        <View className={`size-[30px] items-center justify-center rounded-full ${className}`}>
+        <View
+          // Android loses the radius of a flattened view that gains a background.
+          collapsable={false}
+          className={`size-[30px] items-center justify-center rounded-full ${className}`}
+        >
           <Text tone={tone} weight={weight} isConstrained>
             {getDayOfMonth(day)}
           </Text>

@@ -63,7 +63,12 @@ export function DayGoalRow({ summary, goalDay }: DayGoal): ReactNode {
       onPress={() => navigation.navigate("GoalDetail", { goalId: goal.id })}
       value={
         isMet && (
-          <View role="img" aria-label="Met" className={canLog ? "" : "w-touch items-center"}>
+          <View
+            role="img"
+            collapsable={false}
+            aria-label="Met"
+            className={canLog ? "" : "w-touch items-center"}
+          >
             <Icon icon={Check} size={22} tone="success" strokeWidth={2.5} />
           </View>
         )

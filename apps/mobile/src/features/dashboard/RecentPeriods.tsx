@@ -14,6 +14,7 @@ export function RecentPeriods({ summary }: { summary: GoalSummary }): ReactNode 
   return (
     <View
       role="img"
+      collapsable={false}
       aria-label={`${periods.filter(isMet).length} of the last ${periods.length} met`}
       className="flex-row gap-0.5"
     >

@@ -48,10 +48,10 @@ export function LogSheet(props: LogSheetProps): ReactNode {
     <View className="flex-row items-center gap-2">
       <GoalIconTile goal={goal} />
       <View className="ml-1 flex-1">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="heading" isConstrained>
           {isNew ? "Log progress" : "Edit entry"}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={2}>
+        <Text variant="caption" tone="muted" isConstrained numberOfLines={2}>
           {joinDetails(
             goal.name,
             period &&

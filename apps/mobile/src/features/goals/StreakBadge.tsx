@@ -27,6 +27,7 @@ export function StreakBadge({ length, unit, isHighlighted }: Streak): ReactNode 
   return (
     <View
       role="img"
+      collapsable={false}
       aria-label={describeStreak(length, unit)}
       className="flex-row items-center gap-0.5"
     >

@@ -48,7 +48,7 @@ export function describeMilestone(
       const unit = totalUnit ?? summary.goal.unit;
       return {
         title: `${formatter.formatQuantity(amount, unit)} in total`,
-        shortTitle: `${formatter.formatCompactAmount(amount)} ${inflectUnit(unit, amount)}`,
+        shortTitle: `${formatter.formatShortAmount(amount)} ${inflectUnit(unit, amount)}`,
       };
     }
   }

@@ -1,6 +1,7 @@
 import type { WeekStart } from "@inchstone/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { SegmentedControl } from "../../components/form/SegmentedControl";
 import { ListRow } from "../../components/list/ListRow";
 import { selectGoalSummaries } from "../../store/goals/goalSelectors";
@@ -36,12 +37,15 @@ export function WeekStartRow(): ReactNode {
       icon={Calendar}
       title={LABEL}
       control={
-        <SegmentedControl
-          label={LABEL}
-          options={OPTIONS}
-          value={currentWeekStart}
-          onChange={changeWeekStart}
-        />
+        // Without a width, Yoga lets the segments grow over the whole row.
+        <View className="w-40">
+          <SegmentedControl
+            label={LABEL}
+            options={OPTIONS}
+            value={currentWeekStart}
+            onChange={changeWeekStart}
+          />
+        </View>
       }
     />
   );

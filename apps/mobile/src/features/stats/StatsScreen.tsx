@@ -20,9 +20,6 @@ import { RecentMilestonesSection } from "./RecentMilestonesSection";
 import { selectWeekStats } from "./statsSelectors";
 import { WeekCompletionCard } from "./WeekCompletionCard";
 
-/** Totals from here on are abbreviated. */
-const COMPACT_THRESHOLD = 10_000;
-
 export function StatsScreen(): ReactNode {
   const formatter = useFormatter();
   const pullToRefresh = usePullToRefresh();
@@ -47,11 +44,7 @@ export function StatsScreen(): ReactNode {
 
   const totals = stats.unitTotals.map(({ unit, total }) => {
     const amount = fromHundredths(total);
-    const value =
-      amount < COMPACT_THRESHOLD
-        ? formatter.formatAmount(amount)
-        : formatter.formatCompactAmount(amount);
-    return { label: inflectUnit(unit, amount), value };
+    return { label: inflectUnit(unit, amount), value: formatter.formatShortAmount(amount) };
   });
 
   return (

@@ -70,6 +70,8 @@ export function HeatCalendar({ summary }: { summary: GoalSummary }): ReactNode {
         className="min-h-touch p-0.5 active:opacity-60"
       >
         <View
+          // Android loses the radius of a flattened view that gains a background.
+          collapsable={false}
           className="grow items-center justify-center rounded-xl"
           style={[
             level && levelStyles[level],

@@ -68,7 +68,7 @@ function YearlyOptions({
           <Chip
             key={month}
             label={formatYearDay(formatter, month, 1, { month: "short" })}
-            className="grow basis-[22%]"
+            className="min-w-[22%] grow"
             color={color}
             isSelected={month === yearMonth}
             onPress={() =>
