@@ -33,7 +33,7 @@ export const baseConfig: PlaywrightTestConfig = {
     ? []
     : [
         {
-          command: `npm run build:preview && npx expo serve --port ${PREVIEW_PORT} dev`,
+          command: `npm run build:preview && npx expo serve --port ${PREVIEW_PORT} dev/dist`,
           cwd: path.join(__dirname, "../../apps/mobile"),
           env: { EXPO_OFFLINE: "1" },
           port: PREVIEW_PORT,

@@ -11,3 +11,7 @@ textarea {
 ::selection {
   background: color-mix(in srgb, var(--color-accent) 30%, transparent);
 }
+
+textarea {
+  field-sizing: content;
+}
