@@ -10,11 +10,12 @@ import { getDateInZone, toInstant } from "../date/timeZone";
 import type { GoalContext } from "../goal/goalContext";
 import { deriveGoalStatus } from "../goal/goalStatus";
 import type { GoalPeriod } from "../goal/periods";
-import type { Goal, Reminder, ReminderOwner, Task, TaskCompletion } from "../records";
+import type { Goal, Reminder, ReminderOwner, Task } from "../records";
 import { listGoalDays } from "../stats/goalDays";
+import { findOccurrence, type TaskContext } from "../task/occurrences";
 import { listTaskDueDays } from "../task/recurrence";
 
-export const NOTIFICATION_WINDOW_DAYS = 30;
+const NOTIFICATION_WINDOW_DAYS = 30;
 
 /** iOS discards pending notifications beyond this number. */
 const MAX_PENDING_COUNT = 64;
@@ -31,9 +32,7 @@ export type PlannedNotification = ReminderOwner &
 
 type PlanInput = {
   goals: GoalContext[];
-  tasks: Task[];
-  /** At least those of the next `NOTIFICATION_WINDOW_DAYS` days. */
-  completions: TaskCompletion[];
+  tasks: TaskContext;
   reminders: Reminder[];
   /** Milliseconds since the epoch. */
   now: number;
@@ -57,18 +56,16 @@ function listOpenGoalDays(input: PlanInput, context: GoalContext, range: DayRang
 }
 
 function listOpenTaskDays(input: PlanInput, task: Task, range: DayRange): OpenDays {
-  const dueDays = task.deletedAt ? [] : listTaskDueDays(task, range);
-  const openDays: OpenDays = new Map(dueDays.map((day) => [day, () => input.describeTask(task)]));
-  for (const { taskId, occurrenceDate, deletedAt } of input.completions) {
-    if (taskId === task.id && !deletedAt) openDays.delete(toDayIndex(occurrenceDate));
-  }
-  return openDays;
+  const openDays = listTaskDueDays(task, range).filter(
+    (day) => findOccurrence(input.tasks, task, toLocalDate(day))?.completedAt === null,
+  );
+  return new Map(openDays.map((day) => [day, () => input.describeTask(task)]));
 }
 
 function listOpenDays(input: PlanInput, ownerId: string, range: DayRange): OpenDays | undefined {
   const context = input.goals.find(({ goal }) => goal.id === ownerId);
   if (context) return listOpenGoalDays(input, context, range);
-  const task = input.tasks.find(({ id }) => id === ownerId);
+  const task = input.tasks.tasksById.get(ownerId);
   return task && listOpenTaskDays(input, task, range);
 }
 

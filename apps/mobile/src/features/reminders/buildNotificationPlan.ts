@@ -1,25 +1,19 @@
 import {
-  addDays,
   fromHundredths,
   type Goal,
   type GoalPeriod,
   isCumulativeRule,
-  NOTIFICATION_WINDOW_DAYS,
   type NotificationText,
   type PlannedNotification,
   planNotifications,
   type Task,
-  type TaskCompletion,
 } from "@inchstone/domain";
 import type { Formatter } from "../../format/createFormatter";
 import { formatCount } from "../../format/units";
-import { toMonthKey } from "../../store/data/partitions";
 import { selectGoalSummaries } from "../../store/goals/goalSelectors";
-import {
-  selectActiveReminders,
-  selectRemindableTasks,
-} from "../../store/reminders/reminderSelectors";
+import { selectActiveReminders } from "../../store/reminders/reminderSelectors";
 import type { RootState } from "../../store/storeTypes";
+import { selectTaskContext } from "../../store/tasks/taskContext";
 
 /** Names the target and not the remainder, so that logging a step does not reschedule everything. */
 function describeGoal(
@@ -41,14 +35,6 @@ function describeTask({ formatTime }: Formatter, { title, dueTime }: Task): Noti
   return { title, body: dueTime ? `Due today at ${formatTime(dueTime)}` : "Due today" };
 }
 
-function listWindowCompletions({ data, clock }: RootState): TaskCompletion[] {
-  const firstMonth = toMonthKey(clock.today);
-  const lastMonth = toMonthKey(addDays(clock.today, NOTIFICATION_WINDOW_DAYS));
-  return Object.keys(data.completions)
-    .filter((key) => toMonthKey(key) >= firstMonth && toMonthKey(key) <= lastMonth)
-    .flatMap((key) => data.completions[key] ?? []);
-}
-
 /** What should be pending on this phone at `now`. */
 export function buildNotificationPlan(
   state: RootState,
@@ -58,8 +44,7 @@ export function buildNotificationPlan(
   if (state.notificationPermission !== "granted") return [];
   return planNotifications({
     goals: selectGoalSummaries(state),
-    tasks: selectRemindableTasks(state),
-    completions: listWindowCompletions(state),
+    tasks: selectTaskContext(state),
     reminders: selectActiveReminders(state),
     now,
     timeZone: state.clock.timeZone,

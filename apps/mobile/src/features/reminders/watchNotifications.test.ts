@@ -15,6 +15,7 @@ import { refreshClock } from "../../store/clockSlice";
 import { deleteEntry, saveEntry } from "../../store/entries/entryThunks";
 import { archiveGoal, deleteGoal } from "../../store/goals/goalThunks";
 import { updateSettings } from "../../store/settings";
+import { deleteTask, toggleOccurrence } from "../../store/tasks/taskThunks";
 import { watchNotifications } from "./watchNotifications";
 
 const TODAY_AT_SIX = Date.parse("2027-01-14T18:00Z");
@@ -94,6 +95,22 @@ test("turning tasks mode on schedules a task's reminder", async () => {
   const { notifier, applyChange } = await startWatching(TASK_RECORDS);
   await applyChange(updateSettings({ tasksEnabled: true }));
   expect(notifier.pending).toMatchObject([{ title: "Water the plants", body: "Due today" }]);
+});
+
+test("deleting a task leaves nothing pending", async () => {
+  const { notifier, applyChange } = await startWatching(TASK_RECORDS);
+  await applyChange(updateSettings({ tasksEnabled: true }));
+  await applyChange(deleteTask(TASK_ID));
+  expect(notifier.pending).toEqual([]);
+});
+
+test("unchecking a task brings its reminder back", async () => {
+  const { notifier, applyChange } = await startWatching(TASK_RECORDS);
+  const occurrence = { task: TASK_RECORDS.tasks[0], date: "2027-01-15" };
+  await applyChange(updateSettings({ tasksEnabled: true }));
+  await applyChange(toggleOccurrence(occurrence));
+  await applyChange(toggleOccurrence(occurrence));
+  expect(notifier.pending).toHaveLength(1);
 });
 
 test("a phone without permission leaves reminders enabled", async () => {

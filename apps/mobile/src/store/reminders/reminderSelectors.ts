@@ -1,17 +1,17 @@
 import { findNextTaskDay, type Reminder, type Task, toDayIndex } from "@inchstone/domain";
 import { createSelector } from "@reduxjs/toolkit";
-import { selectToday } from "../clockSlice";
 import { selectGoalsByStatus } from "../goals/goalSelectors";
 import { selectTasksEnabled } from "../settings";
 import type { RootState } from "../storeTypes";
+import { selectTaskContext } from "../tasks/taskContext";
 
 /** The tasks with a due day from today on. Empty while tasks mode is off. */
-export const selectRemindableTasks = createSelector(
-  [(state: RootState) => state.data.tasks, selectTasksEnabled, selectToday],
-  (partitions, isTasksModeOn, today): Task[] =>
-    Object.values(isTasksModeOn ? partitions : {})
-      .flat()
-      .filter((task) => !task.deletedAt && findNextTaskDay(task, toDayIndex(today)) !== null),
+const selectRemindableTasks = createSelector(
+  [selectTaskContext, selectTasksEnabled],
+  ({ tasksById, today }, isTasksModeOn): Task[] =>
+    isTasksModeOn
+      ? [...tasksById.values()].filter((task) => findNextTaskDay(task, toDayIndex(today)) !== null)
+      : [],
 );
 
 /** The reminders, enabled or not, whose goal or task can still fall due. */
