@@ -18,7 +18,7 @@ function getDatabaseUrl() {
 
 /** The server's production build, with a port and a database that `npm run dev` does not use. */
 export const syncServerConfig = {
-  command: "npx tsx ../../e2e/support/prepareDatabase.mts && npm run build && npm run start:prod",
+  command: `npx tsx "${require.resolve("./prepareDatabase.mts")}" && npm run build && npm run start:prod`,
   cwd: SERVER_DIRECTORY,
   env: {
     HOST: "127.0.0.1",
