@@ -1,75 +1,35 @@
-import type { Page } from "@playwright/test";
 import { openAccount, openSignIn, submitEmail, typeCode } from "../support/accountActions";
-import { openApp, openTab, pressButton } from "../support/appActions";
+import { openTab, pressButton } from "../support/appActions";
+import {
+  acceptCode,
+  answerInOrder,
+  dismissToast,
+  dropRequest,
+  EMAIL,
+  holdRequest,
+  LAST_PAGE,
+  NO_CHANGES,
+  openAppWithRoutes,
+  sendError,
+  sendJson,
+  sendNoContent,
+  signIn,
+} from "./apiRoutes";
 import { captureFullScreen, captureScreen, test } from "./captureScreen";
 
-const EMAIL = "first@example.com";
 const LONG_EMAIL = "a.rather.long.address.for.the.second.account@mail.example.com";
-const NO_CHANGES = {
-  goals: [],
-  schedules: [],
-  entries: [],
-  reminders: [],
-  tasks: [],
-  completions: [],
-  milestones: [],
-  settings: null,
-};
-const LAST_PAGE = { ...NO_CHANGES, cursor: "2027-01-14T09:41:00.000000Z", hasMore: false };
-
-const sendJson = (json) => (route) => route.fulfill({ json });
-const sendNoContent = (route) => route.fulfill({ status: 204 });
-const sendError =
-  (status, code, details = {}) =>
-  (route) =>
-    route.fulfill({ status, json: { code, ...details } });
-const dropRequest = (route) => route.abort();
-const holdRequest = () => {};
-const acceptCode = (email) => sendJson({ token: "token", user: { id: email, email } });
-
-/** Answers successive requests with successive handlers, and repeats the last. */
-const answerInOrder =
-  (...handlers) =>
-  (route) =>
-    (handlers.length > 1 ? handlers.shift() : handlers[0])(route);
-
-/** Opens the app with routes in place of the server. A test replaces the returned handlers. */
-async function openAppWithRoutes(page: Page, query = "data=sample") {
-  const handlers = {
-    "POST /auth/request-code": sendNoContent,
-    "POST /auth/verify": acceptCode(EMAIL),
-    "POST /sync": sendJson(NO_CHANGES),
-    "GET /sync": sendJson(LAST_PAGE),
-  };
-  await page.route(
-    (url) => url.port === "3000",
-    (route, request) =>
-      (handlers[`${request.method()} ${new URL(request.url()).pathname}`] ?? dropRequest)(route),
-  );
-  await openApp(page, query);
-  return handlers;
-}
-
-async function signIn(page: Page, email = EMAIL) {
-  await openSignIn(page);
-  await submitEmail(page, email);
-  await typeCode(page, "407215");
-}
-
-const dismissToast = (page: Page) => page.getByRole("alert").click();
 
 test("sign-in", async ({ page }) => {
   const handlers = await openAppWithRoutes(page, "");
-  await captureFullScreen(page, "sign-in-prompt");
   await openTab(page, "Settings");
   await captureFullScreen(page, "settings-signed-out");
   await openSignIn(page);
   await captureScreen(page, "sign-in-email");
   await submitEmail(page, "first@example");
-  await captureScreen(page, "sign-in-email-invalid");
+  await captureScreen(page, "sign-in-email-invalid", "Enter an email address");
   handlers["POST /auth/request-code"] = answerInOrder(dropRequest, sendNoContent);
   await submitEmail(page, EMAIL);
-  await captureScreen(page, "sign-in-unreachable");
+  await captureScreen(page, "sign-in-unreachable", "Couldn't reach the server");
   await submitEmail(page, EMAIL);
   await typeCode(page, "4072");
   await captureScreen(page, "sign-in-code");
@@ -81,13 +41,15 @@ test("sign-in", async ({ page }) => {
     holdRequest,
   );
   await typeCode(page, "407215");
-  await captureScreen(page, "sign-in-code-incorrect");
+  await captureScreen(page, "sign-in-code-incorrect", "That code isn't right");
   await page.clock.setSystemTime("2027-01-14T09:55:00Z");
   await page.getByRole("button", { name: "Send a new code" }).waitFor();
-  for (const name of ["too-many", "expired", "checking"]) {
-    await pressButton(page, "Sign in");
-    await captureScreen(page, `sign-in-code-${name}`);
-  }
+  await pressButton(page, "Sign in");
+  await captureScreen(page, "sign-in-code-too-many", "Too many wrong codes");
+  await pressButton(page, "Sign in");
+  await captureScreen(page, "sign-in-code-expired", "That code has expired");
+  await pressButton(page, "Sign in");
+  await captureScreen(page, "sign-in-code-checking");
 });
 
 test("a code that was just sent", async ({ page }) => {
@@ -95,7 +57,7 @@ test("a code that was just sent", async ({ page }) => {
   handlers["POST /auth/request-code"] = sendError(429, "code_cooldown", { retryAfterSeconds: 42 });
   await openSignIn(page);
   await submitEmail(page, LONG_EMAIL);
-  await captureScreen(page, "sign-in-code-cooldown");
+  await captureScreen(page, "sign-in-code-cooldown", "Check your email");
 });
 
 test("first upload", async ({ page }) => {
@@ -160,7 +122,7 @@ test("leaving an account", async ({ page }) => {
   await pressButton(page, "Sign out");
   await captureScreen(page, "account-sign-out");
   await pressButton(page, "Sign out");
-  await captureScreen(page, "account-sign-out-unreachable");
+  await captureScreen(page, "account-sign-out-unreachable", "Couldn't reach the server");
   await pressButton(page, "Cancel");
 
   handlers["GET /sync"] = answerInOrder(sendError(401, "unauthorized"), sendJson(LAST_PAGE));
@@ -170,7 +132,7 @@ test("leaving an account", async ({ page }) => {
 
   handlers["POST /auth/verify"] = acceptCode(LONG_EMAIL);
   await signIn(page, LONG_EMAIL);
-  await captureScreen(page, "sign-in-other-account");
+  await captureScreen(page, "sign-in-other-account", "Keep this phone's data?");
   await pressButton(page, "Add to this account");
   await dismissToast(page);
   await captureScreen(page, "settings-long-email");

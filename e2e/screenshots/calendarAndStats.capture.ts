@@ -1,4 +1,4 @@
-import { openApp, openTab, pressButton } from "../support/appActions";
+import { openApp, openTab, pickValue, pressButton } from "../support/appActions";
 import { captureFullScreen, captureScreen, test } from "./captureScreen";
 
 test("sample data", async ({ page }) => {
@@ -8,6 +8,8 @@ test("sample data", async ({ page }) => {
   await captureFullScreen(page, "calendar-full");
   await pressButton(page, /^Sunday, January 31/);
   await captureFullScreen(page, "calendar-future");
+  for (let count = 0; count < 4; count++) await pressButton(page, "Previous month");
+  await captureScreen(page, "calendar-longest-month");
   await openTab(page, "Stats");
   await pressButton(page, "Previous week");
   await captureScreen(page, "stats");
@@ -15,8 +17,7 @@ test("sample data", async ({ page }) => {
   await pressButton(page, "See all");
   await captureScreen(page, "milestone-history");
   await pressButton(page, /^30-day streak/);
-  await page.waitForTimeout(1500);
-  await captureScreen(page, "celebration-streak");
+  await captureScreen(page, "celebration-streak", "Tap to continue");
 });
 
 test("no goals, then a first day", async ({ page }) => {
@@ -30,6 +31,28 @@ test("no goals, then a first day", async ({ page }) => {
   await pressButton(page, "Save");
   await openTab(page, "Stats");
   await captureFullScreen(page, "stats-first-day");
+});
+
+test("a past week without entries", async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, /^Read/);
+  await pressButton(page, /^Starts/);
+  await pickValue(page, "2026-10-01");
+  await pressButton(page, "Save");
+  await openTab(page, "Stats");
+  for (let count = 0; count < 12; count++) await pressButton(page, "Previous week");
+  await captureScreen(page, "stats-empty-week", "12 weeks ago");
+});
+
+test("five years of data", async ({ page }) => {
+  await openApp(page, "data=large");
+  await captureScreen(page, "dashboard-large");
+  await openTab(page, "Calendar");
+  await captureScreen(page, "calendar-large");
+  await openTab(page, "Stats");
+  await captureScreen(page, "stats-large");
+  await pressButton(page, "See all");
+  await captureScreen(page, "milestone-history-large");
 });
 
 test("extreme data", async ({ page }) => {

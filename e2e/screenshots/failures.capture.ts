@@ -1,4 +1,4 @@
-import { openApp, openTab, pressButton } from "../support/appActions";
+import { getButton, openApp, openTab, pressButton, typeText } from "../support/appActions";
 import { captureScreen, test } from "./captureScreen";
 
 function failStorage() {
@@ -22,7 +22,40 @@ test("save failed", async ({ page }) => {
   await pressButton(page, /^Read/);
   await page.evaluate(failStorage);
   await pressButton(page, "Save");
-  await captureScreen(page, "save-failed");
+  await captureScreen(page, "save-failed", "Couldn't save");
+});
+
+test("task save failed", async ({ page }) => {
+  await openApp(page, "data=sample");
+  await pressButton(page, "Add task");
+  await typeText(page, "Title", "Sort the photo albums");
+  await page.evaluate(failStorage);
+  await pressButton(page, "Save");
+  await captureScreen(page, "task-save-failed", "Couldn't save");
+});
+
+test("export in progress", async ({ page }) => {
+  await openApp(page, "data=sample");
+  await openTab(page, "Settings");
+  // The export waits for an animation frame, so dropping that one request keeps it busy.
+  await getButton(page, /^Export as JSON/).evaluate((row: HTMLElement) => {
+    const { requestAnimationFrame } = window;
+    row.scrollIntoView();
+    window.requestAnimationFrame = () => 0;
+    row.click();
+    window.requestAnimationFrame = requestAnimationFrame;
+  });
+  await captureScreen(page, "export-busy", "Preparing your file");
+});
+
+test("export failed", async ({ page }) => {
+  await openApp(page, "data=sample");
+  await openTab(page, "Settings");
+  await page.evaluate(
+    () => void Object.defineProperty(URL, "createObjectURL", { value: undefined }),
+  );
+  await pressButton(page, /^Export as JSON/);
+  await captureScreen(page, "export-failed", "Couldn't export");
 });
 
 test("storage unreadable", async ({ page }) => {

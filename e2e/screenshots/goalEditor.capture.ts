@@ -30,3 +30,23 @@ test("permission denied", async ({ page }) => {
   await pressButton(page, /^7:00/);
   await captureScreen(page, "reminder-sheet");
 });
+
+test("permission granted after a refusal", async ({ page }) => {
+  await openApp(page, "notifications=denied");
+  await pressButton(page, /^Read/);
+  await pressButton(page, "Add reminder");
+  await pressButton(page, "Done");
+  await pressButton(page, "Open settings");
+  await pressButton(page, "Save");
+  await captureScreen(page, "reminder-offer", "Turn reminders on?");
+});
+
+test("a change that lowers a streak", async ({ page }) => {
+  await openApp(page, "data=sample");
+  await pressButton(page, /^Read/);
+  await pressButton(page, "Edit");
+  await typeText(page, "Target", "30");
+  await page.getByRole("switch", { name: "Apply to past days too" }).click();
+  await pressButton(page, "Save");
+  await captureScreen(page, "streak-drop", "Recalculate your history?");
+});

@@ -1,5 +1,6 @@
 import { getButton, openApp, pickValue, pressButton, typeText } from "../support/appActions";
 import { captureFullScreen, captureScreen, test } from "./captureScreen";
+import { swipeLeft } from "./swipeLeft";
 
 test("first goal", async ({ page }) => {
   await openApp(page);
@@ -10,11 +11,10 @@ test("first goal", async ({ page }) => {
   await captureFullScreen(page, "goal-new");
   await pressButton(page, "Back");
   await pressButton(page, "Add 5 pages to Read");
-  await page.waitForTimeout(1500);
-  await captureScreen(page, "celebration-first-log");
+  await captureScreen(page, "celebration-first-log", "Tap to continue");
   await pressButton(page, "Tap to continue");
   await pressButton(page, "Add 5 pages to Read");
-  await captureScreen(page, "dashboard-all-met");
+  await captureScreen(page, "dashboard-all-met", "All done for today");
 });
 
 test("dashboard and Log sheet", async ({ page }) => {
@@ -31,6 +31,17 @@ test("dashboard and Log sheet", async ({ page }) => {
   await captureScreen(page, "log-sheet-errors");
   await pressButton(page, "Close");
   await captureScreen(page, "discard-changes");
+});
+
+test("adding and deleting an entry", async ({ page }) => {
+  await openApp(page, "data=sample");
+  await pressButton(page, "Add 5 pages to Read");
+  await captureScreen(page, "dashboard-undo", "Undo");
+  await pressButton(page, "Undo");
+  await pressButton(page, /^Read/);
+  await page.getByRole("heading", { name: "Entries" }).scrollIntoViewIfNeeded();
+  await swipeLeft(page, /pages.*Yesterday/);
+  await captureScreen(page, "entry-swipe");
 });
 
 test("goal detail and lists", async ({ page }) => {
@@ -90,8 +101,7 @@ test("completed goal", async ({ page }) => {
   await pressButton(page, /^Ends/);
   await pickValue(page, "2027-01-13");
   await pressButton(page, "Save");
-  await page.waitForTimeout(1500);
-  await captureScreen(page, "celebration-completed");
+  await captureScreen(page, "celebration-completed", "Tap to continue");
   await pressButton(page, "Tap to continue");
   await captureScreen(page, "dashboard-nothing-due");
 });

@@ -8,20 +8,10 @@ import {
   typeText,
 } from "../support/appActions";
 import { captureFullScreen, captureScreen, test } from "./captureScreen";
+import { swipeLeft } from "./swipeLeft";
 
 const pressControl = (page: Page, role, name: string) =>
   page.getByRole(role, { name, exact: true }).click();
-
-/** By touch, because a browser ends a mouse drag with a click on the row. */
-async function swipeLeft(page: Page, name: RegExp) {
-  const y = (await getButton(page, name).boundingBox()).y + 20;
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type, touchPoints) =>
-    session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await sendTouch("touchStart", [{ x: 280, y }]);
-  for (let x = 260; x >= 80; x -= 20) await sendTouch("touchMove", [{ x, y }]);
-  await sendTouch("touchEnd", []);
-}
 
 test("task lists", async ({ page }) => {
   await openApp(page, "data=sample");
@@ -54,7 +44,7 @@ test("task editor", async ({ page }) => {
   await pressButton(page, "Delete");
   await captureScreen(page, "task-delete-sheet");
   await pressButton(page, "Delete Jan 14 only");
-  await captureScreen(page, "task-deleted");
+  await captureScreen(page, "task-deleted", "Undo");
 });
 
 test("first task", async ({ page }) => {
