@@ -7,6 +7,9 @@ import { Text } from "../Text";
 /** Points between a bottom toast and the safe area, which clear the tab bar or a screen's footer. */
 export const TOAST_BOTTOM_OFFSET = 88;
 
+/** Points between the safe area and a top toast, which clear a screen's title. */
+const TOAST_TOP_OFFSET = 80;
+
 const TOAST_TIMEOUT = 5000;
 
 export type ToastRequest = { message: string; onUndo?(): void };
@@ -16,7 +19,9 @@ type ToastProps = ToastRequest & { edge: "top" | "bottom"; onDismiss(): void };
 export function Toast({ message, onUndo, edge, onDismiss }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
   const position =
-    edge === "top" ? { top: insets.top + 64 } : { bottom: insets.bottom + TOAST_BOTTOM_OFFSET };
+    edge === "top"
+      ? { top: insets.top + TOAST_TOP_OFFSET }
+      : { bottom: insets.bottom + TOAST_BOTTOM_OFFSET };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);

@@ -25,15 +25,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<ActiveToast | null>(null);
   const [suspensionCount, setSuspensionCount] = useState(0);
   const lastTouchYRef = useRef(0);
-  const bottomZoneY =
-    useSafeAreaFrame().height - useSafeAreaInsets().bottom - TOAST_BOTTOM_OFFSET - TOAST_CLEARANCE;
+  const toastBottomY = useSafeAreaFrame().height - useSafeAreaInsets().bottom - TOAST_BOTTOM_OFFSET;
   const dismissToast = useCallback(() => setToast(null), []);
 
   const controls = useMemo<ToastControls>(
     () => ({
       showToast(request) {
         // A toast over the control that caused it would turn a second tap into Undo.
-        const edge = lastTouchYRef.current > bottomZoneY || Keyboard.isVisible() ? "top" : "bottom";
+        const touchDistance = toastBottomY - lastTouchYRef.current;
+        const coversControl = touchDistance >= 0 && touchDistance < TOAST_CLEARANCE;
+        const edge = coversControl || Keyboard.isVisible() ? "top" : "bottom";
         setToast((previous) => ({ ...request, edge, id: (previous?.id ?? 0) + 1 }));
       },
       suspendToasts() {
@@ -41,7 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         return () => setSuspensionCount((count) => count - 1);
       },
     }),
-    [bottomZoneY],
+    [toastBottomY],
   );
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
