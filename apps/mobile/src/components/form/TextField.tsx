@@ -21,6 +21,26 @@ type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
   suffix?: string;
 };
 
+/** Lies over the input, which keeps its full width. An invisible copy of `value` offsets `suffix`. */
+function Suffix({ value, suffix }: { value: string; suffix: string }): ReactNode {
+  return (
+    <View className="pointer-events-none absolute inset-0 flex-row items-center gap-1.5 overflow-hidden">
+      <Text
+        aria-hidden
+        variant="heading"
+        weight="medium"
+        numberOfLines={1}
+        className="shrink-0 opacity-0"
+      >
+        {value}
+      </Text>
+      <Text tone="muted" numberOfLines={1} className="flex-1">
+        {suffix}
+      </Text>
+    </View>
+  );
+}
+
 /** A framed text input bound to a form field, with its error below. */
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -44,22 +64,20 @@ export function TextField<Values extends FieldValues, Output>({
         className={`min-h-field flex-row items-center gap-2 rounded-field border-2 bg-control px-3 ${fieldState.error ? "border-danger" : focusClass}`}
       >
         {icon && <Icon icon={icon} tone="muted" />}
-        <TextInput
-          {...inputProps}
-          ref={field.ref}
-          value={field.value}
-          onChangeText={field.onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          className="min-h-touch flex-1 font-medium"
-          // A line height would shift the text of an iOS input off centre.
-          style={{ fontSize: FONT_SIZES.heading[0] }}
-        />
-        {suffix !== undefined && (
-          <Text tone="muted" numberOfLines={1} className="max-w-[55%]">
-            {suffix}
-          </Text>
-        )}
+        <View className="flex-1">
+          <TextInput
+            {...inputProps}
+            ref={field.ref}
+            value={field.value}
+            onChangeText={field.onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            className="min-h-touch font-medium"
+            // A line height would shift the text of an iOS input off centre.
+            style={{ fontSize: FONT_SIZES.heading[0] }}
+          />
+          {suffix !== undefined && <Suffix value={field.value} suffix={suffix} />}
+        </View>
       </View>
       <FieldError message={fieldState.error?.message} />
     </View>

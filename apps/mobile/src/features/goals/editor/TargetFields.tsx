@@ -11,9 +11,6 @@ import { inflectUnit, PRESET_UNITS } from "../../../format/units";
 import type { GoalForm } from "./goalForm";
 import { useTypedTarget } from "./useTypedTarget";
 
-/** A longer amount needs the width that its unit would take. */
-const MAX_LENGTH_WITH_UNIT = 4;
-
 function getTargetCaption({ kind, monthDays }: ScheduleRule): string {
   return {
     daily: "Target per day",
@@ -35,8 +32,6 @@ export function TargetFields({ form }: { form: GoalForm }): ReactNode {
   });
   const target = useTypedTarget(form);
   const unit = presetUnit.value ?? customUnit.trim();
-  const getSuffix = (text: string): string | undefined =>
-    text.length <= MAX_LENGTH_WITH_UNIT ? inflectUnit(unit, Number(text)) : undefined;
 
   return (
     <Card className="gap-3 p-4">
@@ -68,7 +63,7 @@ export function TargetFields({ form }: { form: GoalForm }): ReactNode {
             name="target"
             label="Target"
             caption={getTargetCaption(rule)}
-            suffix={getSuffix(targetText)}
+            suffix={inflectUnit(unit, Number(targetText))}
             inputMode="decimal"
             selectTextOnFocus
           />
@@ -79,7 +74,7 @@ export function TargetFields({ form }: { form: GoalForm }): ReactNode {
             name="step"
             label="Step"
             caption="Each + adds"
-            suffix={getSuffix(stepText)}
+            suffix={inflectUnit(unit, Number(stepText))}
             inputMode="decimal"
             selectTextOnFocus
           />
