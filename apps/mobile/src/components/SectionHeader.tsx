@@ -9,11 +9,11 @@ type SectionHeaderProps = { title: string; detail?: string; action?: TextButtonP
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <View className="-mb-2.5 min-h-touch flex-row flex-wrap content-center items-center gap-x-3 px-1">
-      <Text role="heading" variant="heading" className="grow">
+      <Text role="heading" variant="heading" className="grow py-1">
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="muted" className="py-1">
           {detail}
         </Text>
       )}

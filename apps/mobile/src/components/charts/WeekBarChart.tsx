@@ -20,6 +20,7 @@ type WeekBarChartProps = {
 
 const PLOT_HEIGHT = 96;
 const LABEL_HEIGHT = 22;
+const LABEL_WIDTH = 32;
 const MIN_BAR_HEIGHT = 6;
 const MAX_CORNER_RADIUS = 8;
 const BAR_WIDTH = 26;
@@ -43,6 +44,14 @@ function LabeledBar({ x = 0, y = 0, datum }: LabeledBarProps): ReactNode {
         height={datum.y}
         rx={Math.min(datum.y / 2, MAX_CORNER_RADIUS)}
         fill={datum.fill}
+      />
+      {/* Interrupts the target line behind the label. */}
+      <Rect
+        x={x - LABEL_WIDTH / 2}
+        y={y - LABEL_HEIGHT}
+        width={datum.valueText ? LABEL_WIDTH : 0}
+        height={LABEL_HEIGHT - 1}
+        fill={colors.surface}
       />
       <SvgText
         x={x}

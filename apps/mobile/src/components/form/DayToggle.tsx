@@ -21,10 +21,10 @@ export function DayToggle({ label, text, isSelected, color, onPress }: DayToggle
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-touch w-[14.28%] items-center justify-center p-0.5 active:opacity-60"
+      className="min-h-touch w-[14.28%] items-center justify-center py-[3px] active:opacity-60"
     >
       <View
-        className="aspect-square w-full items-center justify-center rounded-full"
+        className="aspect-square w-[88%] items-center justify-center rounded-full"
         style={{ backgroundColor: isSelected ? (color ?? colors.text) : colors.control }}
       >
         <Text

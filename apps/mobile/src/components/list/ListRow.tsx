@@ -48,7 +48,7 @@ export function ListRow({
         )}
       </View>
       {typeof value === "string" ? (
-        <Text tone={error ? "danger" : "muted"} className="max-w-[50%] text-right">
+        <Text tone={error ? "danger" : "muted"} className="max-w-[55%] text-right">
           {value}
         </Text>
       ) : (

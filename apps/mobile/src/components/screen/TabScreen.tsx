@@ -4,6 +4,10 @@ import { RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useThemeColors } from "../../theme/useThemeColors";
 import { Text } from "../Text";
+import { useIsNarrowWindow } from "../useIsNarrowWindow";
+
+/** The largest font size at which "52 weeks ago" fits beside two buttons in 320 points. */
+const NARROW_TITLE_SIZE = 28;
 
 export type PullToRefresh = { isRefreshing: boolean; onRefresh(): void };
 
@@ -24,6 +28,7 @@ export function TabScreen({
 }: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const colors = useThemeColors();
+  const isNarrow = useIsNarrowWindow();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
@@ -48,7 +53,13 @@ export function TabScreen({
                   {overline}
                 </Text>
               )}
-              <Text role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                role="heading"
+                variant="display"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={isNarrow && { fontSize: NARROW_TITLE_SIZE }}
+              >
                 {title}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
 import { Text } from "../../components/Text";
+import { useIsNarrowWindow } from "../../components/useIsNarrowWindow";
 import { joinDetails } from "../../format/joinDetails";
 import { formatCount } from "../../format/units";
 import { getGoalPalette } from "../../theme/goalPalette";
@@ -33,6 +34,41 @@ function getNumberStyleName(isToday: boolean, isSelected: boolean): keyof typeof
   return isToday ? "today" : "other";
 }
 
+function GoalDots({ dots, isFuture }: { dots: DayGoal[]; isFuture: boolean }): ReactNode {
+  const scheme = useColorSchemeName();
+  const isNarrow = useIsNarrowWindow();
+  const hasOverflow = dots.length > MAX_DOT_COUNT;
+  const visibleDots = hasOverflow ? dots.slice(0, MAX_DOT_COUNT - 1) : dots;
+  const sizeClass = isNarrow ? "size-[5px] border" : "size-[7px] border-[1.5px]";
+  return (
+    <View className={`h-3.5 flex-row items-center ${hasOverflow ? "gap-px" : "gap-0.5"}`}>
+      {visibleDots.map(({ summary: { goal }, goalDay }) => {
+        const color = getGoalPalette(goal.color, scheme).solid;
+        return (
+          <View
+            key={goal.id}
+            className={`rounded-full ${sizeClass} ${isFuture ? "opacity-70" : ""}`}
+            style={{
+              borderColor: color,
+              backgroundColor: goalDay.dot === "filled" ? color : undefined,
+            }}
+          />
+        );
+      })}
+      {hasOverflow && (
+        <Text
+          variant="micro"
+          tone="muted"
+          allowFontScaling={false}
+          style={isNarrow && { fontSize: 10 }}
+        >
+          +{dots.length - visibleDots.length}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function CalendarDay({
   day,
   today,
@@ -41,11 +77,9 @@ export function CalendarDay({
   isSelected,
   onPress,
 }: CalendarDayProps): ReactNode {
-  const scheme = useColorSchemeName();
   const { formatDate } = useFormatter();
   const { className, tone, weight } = NUMBER_STYLES[getNumberStyleName(day === today, isSelected)];
   const dots = goals.filter(({ goalDay }) => goalDay.dot !== null);
-  const visibleDots = dots.length > MAX_DOT_COUNT ? dots.slice(0, MAX_DOT_COUNT - 1) : dots;
   const filledCount = dots.filter(({ goalDay }) => goalDay.dot === "filled").length;
   const label = joinDetails(
     formatDate(day, "full"),
@@ -72,29 +106,10 @@ export function CalendarDay({
           </Text>
         </View>
         {hasTasks && (
-          <View className="absolute -top-px -right-[5px] size-1.5 rounded-sm bg-muted" />
+          <View className="absolute -top-px -right-[3px] size-1.5 rounded-sm bg-muted" />
         )}
       </View>
-      <View className="flex-row flex-wrap items-center justify-center gap-x-0.5 self-stretch px-0.5">
-        {visibleDots.map(({ summary: { goal }, goalDay }) => {
-          const color = getGoalPalette(goal.color, scheme).solid;
-          return (
-            <View
-              key={goal.id}
-              className={`my-[3.5px] size-[7px] rounded-full border-[1.5px] ${day > today ? "opacity-50" : ""}`}
-              style={{
-                borderColor: color,
-                backgroundColor: goalDay.dot === "filled" ? color : undefined,
-              }}
-            />
-          );
-        })}
-        {visibleDots.length < dots.length && (
-          <Text variant="micro" tone="muted" allowFontScaling={false}>
-            +{dots.length - visibleDots.length}
-          </Text>
-        )}
-      </View>
+      <GoalDots dots={dots} isFuture={day > today} />
     </Pressable>
   );
 }

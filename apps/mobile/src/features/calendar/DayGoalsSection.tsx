@@ -5,12 +5,14 @@ import { useFormatter } from "../../components/appContexts";
 import { ListCard } from "../../components/list/ListCard";
 import { MessageCard } from "../../components/MessageCard";
 import { SectionHeader } from "../../components/SectionHeader";
+import { useIsNarrowWindow } from "../../components/useIsNarrowWindow";
 import { useAppSelector } from "../../store/hooks";
 import { selectMonthGoals } from "./calendarSelectors";
 import { DayGoalRow } from "./DayGoalRow";
 
 export function DayGoalsSection({ day, today }: { day: DayIndex; today: DayIndex }): ReactNode {
   const { formatDate } = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const goals =
     useAppSelector((state) => selectMonthGoals(state, toMonthIndex(day)).get(day)) ?? [];
   const metCount = goals.filter(({ goalDay }) => goalDay.period?.status === "met").length;
@@ -18,15 +20,11 @@ export function DayGoalsSection({ day, today }: { day: DayIndex; today: DayIndex
   return (
     <>
       <SectionHeader
-        title={formatDate(day, "full")}
+        title={formatDate(day, isNarrow ? "medium" : "full")}
         detail={goals.length > 0 ? detail : undefined}
       />
       {goals.length === 0 ? (
-        <MessageCard
-          icon={Coffee}
-          title="No goals due"
-          message="Nothing is scheduled or logged on this day."
-        />
+        <MessageCard icon={Coffee} title="No goals due" message="Nothing is planned or logged." />
       ) : (
         <ListCard>
           {goals.map((item) => (

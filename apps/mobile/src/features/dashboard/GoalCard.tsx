@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
 import { Card } from "../../components/Card";
 import { ProgressBar } from "../../components/charts/ProgressBar";
 import { Text } from "../../components/Text";
+import { useIsNarrowWindow } from "../../components/useIsNarrowWindow";
 import { joinDetails } from "../../format/joinDetails";
 import type { GoalSummary } from "../../store/goals/goalSummary";
 import { useGoalPalette } from "../../theme/goalPalette";
@@ -16,16 +17,13 @@ import { getCurrentStreak, StreakBadge } from "../goals/StreakBadge";
 import { listStatusNotes } from "../goals/statusText";
 import { RecentPeriods } from "./RecentPeriods";
 
-/** Below this window width the cells have their own line, so a card keeps its height when met. */
-const SINGLE_LINE_MIN_WIDTH = 360;
-
 /** Memoized: logging one goal leaves every other goal's `summary`, and so its card, untouched. */
 export const GoalCard = memo(function GoalCard({ summary }: { summary: GoalSummary }): ReactNode {
   const { goal, currentPeriod: period } = summary;
   const navigation = useNavigation();
   const formatter = useFormatter();
   const palette = useGoalPalette(goal.color);
-  const isSingleLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   if (!period) return null;
 
   const isMet = period.status === "met";
@@ -50,7 +48,8 @@ export const GoalCard = memo(function GoalCard({ summary }: { summary: GoalSumma
           </View>
           <ProgressBar fraction={period.total / period.segment.target} color={palette.solid} />
           <View
-            className={`gap-1 ${isSingleLine ? "flex-row flex-wrap items-center justify-between" : "pb-1"}`}
+            // Narrow cards give the cells their own line, so the height is the same when met.
+            className={`gap-1 ${isNarrow ? "pb-1" : "flex-row flex-wrap items-center justify-between"}`}
           >
             <Text variant="caption" tone="muted" className="max-w-full">
               <Text variant="caption" weight="semibold">

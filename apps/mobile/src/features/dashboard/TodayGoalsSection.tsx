@@ -14,7 +14,7 @@ export function TodayGoalsSection({ summaries }: { summaries: GoalSummary[] }): 
         <MessageCard
           icon={Coffee}
           title="Nothing due today"
-          message="Enjoy the rest. Your streaks are safe."
+          message="Rest up. Your streaks are safe."
         />
       </>
     );

@@ -6,6 +6,7 @@ import { useFormatter } from "../../components/appContexts";
 import { Card } from "../../components/Card";
 import { ProgressRing } from "../../components/charts/ProgressRing";
 import { Text } from "../../components/Text";
+import { useIsNarrowWindow } from "../../components/useIsNarrowWindow";
 import { joinDetails } from "../../format/joinDetails";
 import { selectToday } from "../../store/clockSlice";
 import { useAppSelector } from "../../store/hooks";
@@ -15,6 +16,7 @@ import { selectWeekStrip } from "./dashboardSelectors";
 export function WeekStrip(): ReactNode {
   const colors = useThemeColors();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { formatDate, formatWeekday } = useFormatter();
   const today = toDayIndex(useAppSelector(selectToday));
   const completions = useAppSelector(selectWeekStrip);
@@ -48,8 +50,8 @@ export function WeekStrip(): ReactNode {
             </Text>
             <ProgressRing
               fraction={rate ?? 0}
-              size={36}
-              strokeWidth={4}
+              size={isNarrow ? 32 : 36}
+              strokeWidth={isNarrow ? 3 : 4}
               color={colors.accent}
               trackColor={colors.control}
               fillColor={rate === 1 ? colors.accent : undefined}

@@ -29,7 +29,7 @@ export function EntryList({ goal, header }: { goal: Goal; header: ReactElement }
         <MessageCard
           icon={PencilLine}
           title="No entries yet"
-          message="Everything you log will be listed here."
+          message="What you log will show here."
         />
       }
     />

@@ -37,7 +37,7 @@ export function LogSheet(props: LogSheetProps): ReactNode {
     maximum: MAX_AMOUNT,
   });
   const date = pickedDate ?? today;
-  const period = summary?.currentPeriod ?? null;
+  const period = summary && date === today ? summary.currentPeriod : null;
   const isValid = amount !== null && findEntryDateError(goal, date, today) === null;
   const effect =
     summary &&
@@ -92,12 +92,12 @@ export function LogSheet(props: LogSheetProps): ReactNode {
           )}
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row justify-center gap-2">
         {listPresetAmounts(goal.step).map((preset) => (
           <Chip
             key={preset}
             label={formatter.formatAmount(preset)}
-            className="flex-1"
+            className="max-w-[50%] flex-1"
             isSelected={preset === amount}
             onPress={() =>
               form.setValue("amount", formatter.formatAmountInput(preset), { shouldValidate: true })

@@ -1,6 +1,6 @@
 import { type Achievement, getDateInZone } from "@inchstone/domain";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
@@ -14,7 +14,8 @@ import { MilestoneBadge } from "./MilestoneBadge";
 import { describeMilestone, findNextStreak, MILESTONE_ICONS } from "./milestoneText";
 import { useCelebration } from "./useCelebration";
 
-const CELL_CLASS = "w-1/4 min-w-[82px] items-center px-0.5";
+/** In a narrower window a date with its year does not fit a quarter of the card. */
+const FOUR_COLUMN_MIN_WIDTH = 375;
 const FIRST_LOG: Achievement = { type: "firstLog", threshold: 1 };
 
 function Caption({ title, detail }: { title: string; detail: string }): ReactNode {
@@ -42,6 +43,8 @@ export function GoalMilestones({ summary }: { summary: GoalSummary }): ReactNode
   const showCelebration = useCelebration();
   const timeZone = useAppSelector(selectTimeZone);
   const milestones = useAppSelector((state) => selectGoalMilestones(state, summary.goal.id));
+  const { width } = useWindowDimensions();
+  const cellClass = `items-center px-0.5 ${width < FOUR_COLUMN_MIN_WIDTH ? "w-[33.3%]" : "w-1/4"}`;
   const next = milestones.length === 0 ? FIRST_LOG : findNextStreak(summary, milestones);
   return (
     <>
@@ -52,7 +55,7 @@ export function GoalMilestones({ summary }: { summary: GoalSummary }): ReactNode
             key={milestone.id}
             role="button"
             onPress={() => showCelebration({ milestone, summary })}
-            className={`${CELL_CLASS} active:opacity-60`}
+            className={`${cellClass} active:opacity-60`}
           >
             <MilestoneBadge type={milestone.type} goalColor={summary.goal.color} size={52} />
             <Caption
@@ -64,7 +67,7 @@ export function GoalMilestones({ summary }: { summary: GoalSummary }): ReactNode
           </Pressable>
         ))}
         {next && (
-          <View accessible className={CELL_CLASS}>
+          <View accessible className={cellClass}>
             <View className="size-[52px] items-center justify-center rounded-full border border-faint border-dashed">
               <Icon icon={MILESTONE_ICONS[next.type]} size={24} tone="muted" />
             </View>

@@ -20,7 +20,7 @@ export function MilestoneRow({ milestone, summary }: GoalMilestone): ReactNode {
       title={describeMilestone(formatter, summary, milestone).title}
       subtitle={summary.goal.name}
       value={
-        <Text variant="label" weight="regular" tone="muted">
+        <Text variant="caption" tone="muted">
           {formatter.formatRelativeDate(getDateInZone(Date.parse(milestone.achievedAt), timeZone))}
         </Text>
       }

@@ -21,7 +21,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     return (
       <ErrorScreen
         title="Something went wrong"
-        message="This screen couldn't be shown. Everything you saved is still on your phone."
+        message="This screen couldn't be shown. Your data is still safe on this phone."
       >
         <Button label="Try again" onPress={() => this.setState({ hasError: false })} />
       </ErrorScreen>

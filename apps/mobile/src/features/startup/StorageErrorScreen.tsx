@@ -8,7 +8,7 @@ import { ErrorScreen } from "./ErrorScreen";
 
 const UNREADABLE_TEXT = {
   title: "Couldn't open your data",
-  message: "Nothing has been changed or deleted. Try again, or share a copy before you reset.",
+  message: "Nothing was changed or deleted. Try again, or share a copy before you reset.",
 };
 
 const NEWER_VERSION_TEXT = {

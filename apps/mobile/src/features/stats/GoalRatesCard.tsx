@@ -8,6 +8,7 @@ import { ProgressBar } from "../../components/charts/ProgressBar";
 import { SegmentedControl } from "../../components/form/SegmentedControl";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
+import { useIsNarrowWindow } from "../../components/useIsNarrowWindow";
 import { useAppSelector } from "../../store/hooks";
 import { useGoalPalette } from "../../theme/goalPalette";
 import { getGoalIcon } from "../goals/goalIcons";
@@ -19,6 +20,7 @@ function GoalRateRow({ goal, rate }: { goal: Goal; rate: number | null }): React
   const navigation = useNavigation();
   const { formatPercent } = useFormatter();
   const { solid } = useGoalPalette(goal.color);
+  const isNarrow = useIsNarrowWindow();
   return (
     <Pressable
       role="button"
@@ -30,7 +32,7 @@ function GoalRateRow({ goal, rate }: { goal: Goal; rate: number | null }): React
       <Text weight="medium" numberOfLines={2} className="flex-1">
         {goal.name}
       </Text>
-      <View className="w-[32%]">
+      <View className={isNarrow ? "w-1/4" : "w-[36%]"}>
         <ProgressBar fraction={rate ?? 0} color={solid} />
       </View>
       <Text variant="label" weight="semibold" className="min-w-9 text-right">

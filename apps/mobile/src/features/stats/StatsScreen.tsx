@@ -34,7 +34,7 @@ export function StatsScreen(): ReactNode {
         <EmptyState
           icon={ChartColumn}
           title="No stats yet"
-          message="Create a goal and log it once. Your weeks, streaks and milestones will show here."
+          message="Create a goal and log it once to see your weeks, streaks and milestones."
         >
           <CreateGoalButton variant="full" />
         </EmptyState>
@@ -68,7 +68,7 @@ export function StatsScreen(): ReactNode {
         <MessageCard
           icon={ChartColumn}
           title="Nothing logged"
-          message="A week's totals appear with its first entry."
+          message="Totals start with the first entry."
         />
       )}
       <GoalRatesCard />

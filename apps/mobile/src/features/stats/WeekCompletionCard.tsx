@@ -53,10 +53,10 @@ export function WeekCompletionCard({ stats }: { stats: WeekStats }): ReactNode {
 
   return (
     <Card className="gap-2.5 p-4">
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         <ProgressRing
           fraction={rate ?? 0}
-          size={92}
+          size={90}
           strokeWidth={10}
           color={colors.accent}
           trackColor={colors.control}

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
@@ -27,7 +28,11 @@ export function GoalDetailScreen({ route }: StaticScreenProps<{ goalId: string }
   if (!summary) {
     return (
       <StackScreen>
-        <EmptyState title="This goal was deleted" message="Go back to see your other goals." />
+        <EmptyState
+          icon={Trash}
+          title="This goal was deleted"
+          message="Go back to see your other goals."
+        />
       </StackScreen>
     );
   }

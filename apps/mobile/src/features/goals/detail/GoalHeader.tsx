@@ -4,6 +4,7 @@ import { useFormatter } from "../../../components/appContexts";
 import { Card } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { Text } from "../../../components/Text";
+import { useIsNarrowWindow } from "../../../components/useIsNarrowWindow";
 import type { GoalSummary } from "../../../store/goals/goalSummary";
 import { useGoalPalette } from "../../../theme/goalPalette";
 import { CATEGORY_LABELS } from "../categories";
@@ -20,6 +21,7 @@ export function GoalHeader({ summary }: { summary: GoalSummary }): ReactNode {
   const { goal } = summary;
   const formatter = useFormatter();
   const palette = useGoalPalette(goal.color);
+  const isNarrow = useIsNarrowWindow();
   const isLongName = goal.name.length > MAX_TITLE_LENGTH;
   return (
     <Card
@@ -37,7 +39,9 @@ export function GoalHeader({ summary }: { summary: GoalSummary }): ReactNode {
         <Text role="heading" variant={goal.name.length <= MAX_DISPLAY_LENGTH ? "display" : "title"}>
           {goal.name}
         </Text>
-        <Text tone="muted">{describeTarget(formatter, summary)}</Text>
+        <Text variant={isNarrow ? "label" : "body"} weight="regular" tone="muted">
+          {describeTarget(formatter, summary)}
+        </Text>
         <Text variant="label" weight="semibold" className="mt-0.5">
           {describeStatus(formatter, summary)}
         </Text>

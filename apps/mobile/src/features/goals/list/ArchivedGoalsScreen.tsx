@@ -42,7 +42,7 @@ export function ArchivedGoalsScreen(): ReactNode {
           <EmptyState
             icon={Archive}
             title="Nothing archived"
-            message="Need a break? Archive a goal from its page. Its history and streak wait for you here."
+            message="Need a break? Archive a goal from its page. It keeps its history and streak."
           />
         }
       />

@@ -63,12 +63,12 @@ function YearlyOptions({
   const formatter = useFormatter();
   return (
     <>
-      <View className="flex-row flex-wrap gap-1">
+      <View className="flex-row flex-wrap justify-between gap-x-1 gap-y-1.5">
         {MONTHS.map((month) => (
           <Chip
             key={month}
             label={formatYearDay(formatter, month, 1, { month: "short" })}
-            className="min-w-[22%] grow"
+            className="min-w-[23.5%]"
             color={color}
             isSelected={month === yearMonth}
             onPress={() =>
