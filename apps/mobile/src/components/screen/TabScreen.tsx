@@ -6,7 +6,7 @@ import { useThemeColors } from "../../theme/useThemeColors";
 import { Text } from "../Text";
 import { useIsNarrowWindow } from "../useIsNarrowWindow";
 
-/** The largest font size at which "52 weeks ago" fits beside two buttons in 320 points. */
+/** At this font size "12 weeks ago" fits beside two buttons in 320 points. */
 const NARROW_TITLE_SIZE = 28;
 
 export type PullToRefresh = { isRefreshing: boolean; onRefresh(): void };

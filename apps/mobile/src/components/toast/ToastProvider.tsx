@@ -6,6 +6,8 @@ import { TOAST_BOTTOM_OFFSET, Toast, type ToastRequest } from "./Toast";
 
 /** The height of a tall toast plus that of a control above it, in points. */
 const TOAST_CLEARANCE = 140;
+/** A touch within this many points of the safe area is on a footer, which a bottom toast clears. */
+const FOOTER_ZONE_HEIGHT = 56;
 
 type ToastControls = {
   showToast(request: ToastRequest): void;
@@ -25,15 +27,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<ActiveToast | null>(null);
   const [suspensionCount, setSuspensionCount] = useState(0);
   const lastTouchYRef = useRef(0);
-  const toastBottomY = useSafeAreaFrame().height - useSafeAreaInsets().bottom - TOAST_BOTTOM_OFFSET;
+  const bottomY = useSafeAreaFrame().height - useSafeAreaInsets().bottom;
   const dismissToast = useCallback(() => setToast(null), []);
 
   const controls = useMemo<ToastControls>(
     () => ({
       showToast(request) {
         // A toast over the control that caused it would turn a second tap into Undo.
-        const touchDistance = toastBottomY - lastTouchYRef.current;
-        const coversControl = touchDistance >= 0 && touchDistance < TOAST_CLEARANCE;
+        const touchOffset = bottomY - lastTouchYRef.current;
+        const coversControl =
+          touchOffset > FOOTER_ZONE_HEIGHT && touchOffset < TOAST_BOTTOM_OFFSET + TOAST_CLEARANCE;
         const edge = coversControl || Keyboard.isVisible() ? "top" : "bottom";
         setToast((previous) => ({ ...request, edge, id: (previous?.id ?? 0) + 1 }));
       },
@@ -42,7 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         return () => setSuspensionCount((count) => count - 1);
       },
     }),
-    [toastBottomY],
+    [bottomY],
   );
 
   function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
