@@ -56,7 +56,7 @@ describe("CORS", () => {
 });
 
 describe("the IP rate limit", () => {
-  const verifyFrom = (server, address) =>
+  const verifyCodeFromAddress = (server, address) =>
     server.verifyCode(createEmail(), "000000").set("X-Forwarded-For", address);
 
   test("counts code requests and verifications together", async ({ email }) => {
@@ -86,16 +86,16 @@ describe("the IP rate limit", () => {
 
   test("ignores X-Forwarded-For by default", async () => {
     const server = await startTestServer({ AUTH_RATE_LIMIT: 1 });
-    await verifyFrom(server, "203.0.113.1").expect(400);
+    await verifyCodeFromAddress(server, "203.0.113.1").expect(400);
 
-    await verifyFrom(server, "203.0.113.2").expect(429);
+    await verifyCodeFromAddress(server, "203.0.113.2").expect(429);
   });
 
   test("counts each client of a trusted proxy separately", async () => {
     const server = await startTestServer({ AUTH_RATE_LIMIT: 1, TRUST_PROXY: 1 });
-    await verifyFrom(server, "203.0.113.1").expect(400);
+    await verifyCodeFromAddress(server, "203.0.113.1").expect(400);
 
-    await verifyFrom(server, "203.0.113.2").expect(400);
-    await verifyFrom(server, "203.0.113.1").expect(429);
+    await verifyCodeFromAddress(server, "203.0.113.2").expect(400);
+    await verifyCodeFromAddress(server, "203.0.113.1").expect(429);
   });
 });
