@@ -7,9 +7,9 @@ import type { Services } from "../services";
 import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
 import { appLifecycle } from "./appLifecycle";
 import { clock } from "./clock";
+import { createFileSharer } from "./createFileSharer";
 import { createNetworkMonitor } from "./createNetworkMonitor";
 import { createNotifier } from "./createNotifier";
-import { fileSharer } from "./fileSharer";
 import { getLocale } from "./getLocale";
 import { haptics } from "./haptics";
 import { IosDateTimePicker } from "./IosDateTimePicker";
@@ -25,7 +25,7 @@ export function createExpoServices(): Services {
     notifier: createNotifier(),
     apiClient: createApiClient(process.env.EXPO_PUBLIC_API_URL),
     tokenStore,
-    fileSharer,
+    fileSharer: createFileSharer(),
     networkMonitor: createNetworkMonitor(),
     appLifecycle,
     haptics,

@@ -1,10 +1,11 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { fileSharer } from "./fileSharer";
+import { createFileSharer } from "./createFileSharer";
 
 // expo-file-system runs on the in-memory native module that it ships for jest-expo.
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
+const fileSharer = createFileSharer();
 const FILE_NAME = "inchstone-2027-01-14.json";
 
 function readSharedFile() {
@@ -15,9 +16,12 @@ function readSharedFile() {
 test("shares a file in the cache directory with its name and the JSON type", async () => {
   await fileSharer.shareJsonFile(FILE_NAME, "{}");
 
-  expect(shareAsync).toHaveBeenLastCalledWith(expect.stringContaining(`/cache/${FILE_NAME}`), {
-    mimeType: "application/json",
-  });
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    expect.stringContaining(`/cache/exports/${FILE_NAME}`),
+    {
+      mimeType: "application/json",
+    },
+  );
 });
 
 test("keeps emoji, quotes and line breaks unchanged", async () => {
@@ -39,4 +43,12 @@ test("rejects when the share sheet cannot open", async () => {
   shareAsync.mockRejectedValueOnce(new Error("Sharing is unavailable"));
 
   await expect(fileSharer.shareJsonFile(FILE_NAME, "{}")).rejects.toThrow("Sharing is unavailable");
+});
+
+test("the next start deletes a shared file", async () => {
+  await fileSharer.shareJsonFile(FILE_NAME, "{}");
+
+  createFileSharer();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
 });
