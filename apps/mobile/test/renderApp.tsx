@@ -61,7 +61,7 @@ export const runAccessibilityAction = (name: string | RegExp, actionName: string
   );
 
 /** Sets the clock and returns the app to the foreground. */
-export const resumeAt = (services: FakeServices, isoInstant: string) =>
+export const resumeAppAt = (services: FakeServices, isoInstant: string) =>
   runAndSettle(() => {
     services.clock.setTime(isoInstant);
     services.appLifecycle.emitForeground();

@@ -16,6 +16,7 @@ export * from "./goal/ruleSegments";
 export * from "./milestone/milestones";
 export * from "./records";
 export * from "./reminder/planNotifications";
+export * from "./reminder/taskReminder";
 export * from "./schedule/findNextDueDay";
 export * from "./schedule/scheduleRule";
 export * from "./stats/completion";

@@ -4,7 +4,7 @@ import { createRecordFactory } from "./createRecordFactory";
 
 /** The longest text and largest amounts that the forms accept, among 30 goals and 10 tasks. */
 export function createExtremeRecords(today: LocalDate): ChangeSet {
-  const { records, addGoal, addTask, nextRandom } = createRecordFactory(today, 31);
+  const { records, addGoal, addTask, generateRandomNumber } = createRecordFactory(today, 31);
   addGoal({
     ...getGoalTemplate(0),
     name: "Walk the whole long-distance coastal path before next summer",
@@ -27,7 +27,7 @@ export function createExtremeRecords(today: LocalDate): ChangeSet {
     addGoal({
       ...getGoalTemplate(index),
       ageInDays: 30,
-      listAmounts: () => [6 + Math.floor(nextRandom() * 12)],
+      listAmounts: () => [6 + Math.floor(generateRandomNumber() * 12)],
     });
   }
   addTask({

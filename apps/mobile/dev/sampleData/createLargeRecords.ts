@@ -53,14 +53,14 @@ export function createLargeRecords(
   { goalCount, dayCount, entriesPerDay }: DataSize,
   seed: number,
 ): ChangeSet {
-  const { records, addGoal, addTask, nextRandom } = createRecordFactory(today, seed);
+  const { records, addGoal, addTask, generateRandomNumber } = createRecordFactory(today, seed);
   for (let index = 0; index < goalCount; index++) {
     addGoal({
       ...getGoalTemplate(index),
       ageInDays: dayCount - 1,
       reminderTime: `${10 + (index % 12)}:00`,
       listAmounts: () =>
-        Array(entriesPerDay).fill((9 + Math.floor(nextRandom() * 7)) / entriesPerDay),
+        Array(entriesPerDay).fill((9 + Math.floor(generateRandomNumber() * 7)) / entriesPerDay),
     });
   }
   addTask({ title: "Take vitamins", dueDate: addDays(today, 1 - dayCount), recurrence: "daily" });

@@ -31,7 +31,7 @@ export type SampleGoal = Pick<Goal, "name" | "icon" | "color" | "unit" | "target
 export type RecordFactory = {
   records: ChangeSet;
   /** A seeded random number from 0 up to 1. */
-  nextRandom(): number;
+  generateRandomNumber(): number;
   addGoal(sample: SampleGoal): void;
   addTask(task: Pick<Task, "title"> & Partial<Task>): Task;
 };
@@ -94,7 +94,7 @@ export function createRecordFactory(today: LocalDate, seed: number): RecordFacto
   let recordCount = 0;
 
   /** The Park-Miller generator. */
-  function nextRandom(): number {
+  function generateRandomNumber(): number {
     randomState = (randomState * 48_271) % 2_147_483_647;
     return randomState / 2_147_483_647;
   }
@@ -187,5 +187,5 @@ export function createRecordFactory(today: LocalDate, seed: number): RecordFacto
     return task;
   }
 
-  return { records, nextRandom, addGoal, addTask };
+  return { records, generateRandomNumber, addGoal, addTask };
 }

@@ -10,9 +10,9 @@ import {
 import { GOAL_COLORS } from "../../src/theme/tokens";
 import { createRecordFactory, type RecordFactory } from "./createRecordFactory";
 
-function addSampleGoals({ addGoal, nextRandom }: RecordFactory, today: LocalDate): void {
+function addSampleGoals({ addGoal, generateRandomNumber }: RecordFactory, today: LocalDate): void {
   const pickAmount = (...amounts: number[]): number[] =>
-    amounts.splice(Math.floor(nextRandom() * amounts.length), 1);
+    amounts.splice(Math.floor(generateRandomNumber() * amounts.length), 1);
 
   addGoal({
     name: "Read",
@@ -27,7 +27,7 @@ function addSampleGoals({ addGoal, nextRandom }: RecordFactory, today: LocalDate
     notes: ["On the train", "Finished part two"],
     listAmounts({ daysAgo }) {
       if (daysAgo === 0 || daysAgo === 13) return [15];
-      return daysAgo < 13 || nextRandom() < 0.88 ? pickAmount(20, 20, 25, 30) : [];
+      return daysAgo < 13 || generateRandomNumber() < 0.88 ? pickAmount(20, 20, 25, 30) : [];
     },
   });
   addGoal({

@@ -12,10 +12,11 @@ async function connectClient(handleRequest) {
   return createApiClient(`http://127.0.0.1:${server.address().port}`);
 }
 
-const respondWith = (status, body) => (_request, response) => response.writeHead(status).end(body);
+const createResponseHandler = (status, body) => (_request, response) =>
+  response.writeHead(status).end(body);
 
 test("a pull sends the token and the cursor with its microseconds", async () => {
-  const handleRequest = vi.fn(respondWith(200, "{}"));
+  const handleRequest = vi.fn(createResponseHandler(200, "{}"));
   const since = "2027-01-14T12:00:00.123456Z";
 
   await (await connectClient(handleRequest)).pullChanges("abc", { since });
@@ -27,16 +28,16 @@ test("a pull sends the token and the cursor with its microseconds", async () => 
 
 test("an error keeps the code and details that the API gave it", async () => {
   const body = { code: "code_cooldown", message: "Too soon", retryAfterSeconds: 42 };
-  const client = await connectClient(respondWith(429, JSON.stringify(body)));
+  const client = await connectClient(createResponseHandler(429, JSON.stringify(body)));
   await expect(client.requestCode({ email: "first@example.com" })).rejects.toMatchObject(body);
 });
 
 test.each([
   ["a closed connection", (request) => request.destroy()],
-  ["a Wi-Fi login page", respondWith(200, "<html>Log in</html>")],
-  ["an empty 200", respondWith(200, "")],
-  ["a proxy's 401", respondWith(401, "<html>Unauthorized</html>")],
-  ["a proxy's 502", respondWith(502, "")],
+  ["a Wi-Fi login page", createResponseHandler(200, "<html>Log in</html>")],
+  ["an empty 200", createResponseHandler(200, "")],
+  ["a proxy's 401", createResponseHandler(401, "<html>Unauthorized</html>")],
+  ["a proxy's 502", createResponseHandler(502, "")],
 ])("%s confirms neither a push nor a deletion", async (_name, handleRequest) => {
   const client = await connectClient(handleRequest);
   await expect(client.pushChanges("abc", {})).rejects.toMatchObject({ code: "unreachable" });

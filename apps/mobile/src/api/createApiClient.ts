@@ -2,7 +2,7 @@ import axios, { type AxiosError, type AxiosRequestConfig } from "axios";
 import { ApiError } from "./ApiError";
 import type { ApiClient, ApiSchemas } from "./apiTypes";
 
-const REQUEST_TIMEOUT = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 type Request = AxiosRequestConfig & { token?: string };
 
@@ -12,7 +12,7 @@ function throwApiError({ response, message }: AxiosError<ApiSchemas["ApiError"] 
 
 /** Without `baseUrl` the app works on the phone alone, and every request fails unsent. */
 export function createApiClient(baseUrl: string | undefined): ApiClient {
-  const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT });
+  const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
 
   async function sendRequest<Body>(
     expectedStatus: 200 | 204,

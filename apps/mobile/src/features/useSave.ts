@@ -1,6 +1,7 @@
 import { useToast } from "../components/toast/ToastProvider";
 import { useAppDispatch } from "../store/hooks";
 import type { AppThunk } from "../store/storeTypes";
+import { FAILURE_MESSAGES } from "./failureMessages";
 
 /** The returned function commits a change. If that fails it shows a toast and resolves with false. */
 export function useSave(): (change: AppThunk<Promise<unknown>>) => Promise<boolean> {
@@ -11,7 +12,7 @@ export function useSave(): (change: AppThunk<Promise<unknown>>) => Promise<boole
       await dispatch(change);
       return true;
     } catch {
-      showToast({ message: "Couldn't save, try again" });
+      showToast({ message: FAILURE_MESSAGES.storage });
       return false;
     }
   };

@@ -15,6 +15,9 @@ test.each([
   "ar-EG",
   "fa-IR",
   "bn-BD",
+  "my-MM",
+  "dz-BT",
+  "th-TH-u-nu-thai",
   "ja-JP",
 ])("an amount formatted in %s parses back unchanged", (languageTag) => {
   const { formatAmount, groupingSeparator } = buildFormatter(languageTag);

@@ -1,5 +1,5 @@
 import { normalizeDigits } from "@inchstone/domain";
-import { inflectUnit } from "./units";
+import { inflectNoun, inflectUnit } from "./units";
 
 export type NumberFormatter = {
   groupingSeparator: string;
@@ -13,6 +13,8 @@ export type NumberFormatter = {
   formatShortAmount(amount: number): string;
   /** "1 page", "5 pages" */
   formatQuantity(amount: number, unit: string): string;
+  /** "1 change", "1,200 changes" */
+  formatLargeCount(count: number, singular: string): string;
   /** "88%", or "–" for null. Only 0 gives "0%" and only 1 gives "100%". */
   formatPercent(rate: number | null): string;
 };
@@ -45,6 +47,8 @@ export function createNumberFormatter(languageTag: string): NumberFormatter {
     formatShortAmount: (amount) =>
       amount < 10_000 ? amountFormat.format(amount) : formatCompactAmount(amount),
     formatQuantity: (amount, unit) => `${amountFormat.format(amount)} ${inflectUnit(unit, amount)}`,
+    formatLargeCount: (count, singular) =>
+      `${amountFormat.format(count)} ${inflectNoun(singular, count)}`,
     formatPercent(rate) {
       if (rate === null) return "–";
       return percentFormat.format(

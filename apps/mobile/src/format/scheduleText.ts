@@ -1,4 +1,5 @@
 import {
+  getRequiredDayCount,
   LAST_DAY_OF_MONTH,
   listWeekdays,
   resolveDayOfMonth,
@@ -85,7 +86,7 @@ export function describeSchedule(
     case "daily":
       return { label: "Every day", phrase: "every day" };
     case "weeklyCount": {
-      const label = `${formatCount(rule.timesPerWeek ?? 1, "day")} a week`;
+      const label = `${formatCount(getRequiredDayCount(rule), "day")} a week`;
       return { label, phrase: rule.timesPerWeek === 1 ? "once a week" : `over ${label}` };
     }
     case "weekdays": {

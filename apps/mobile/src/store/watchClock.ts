@@ -1,8 +1,7 @@
+import { MILLISECONDS_PER_MINUTE } from "@inchstone/domain";
 import type { Services, Unsubscribe } from "../platform/services";
 import { completeEndedGoals } from "./goals/goalThunks";
 import type { AppStore } from "./storeTypes";
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /**
  * Keeps today, the time zone and goal statuses current: now, on return to the foreground, and at

@@ -18,7 +18,7 @@ function completePull({ data, clock }: RootState, lastPage: Page, now: Timestamp
     : lastPage.entries.map((entry) => entry.goalId);
   return reconcileGoals(
     mergeAccount(data, { cursor: lastPage.cursor, lastSyncAt: now, isPullIncomplete: false }),
-    { today: clock.today, now, changedGoalIds },
+    { ...clock, now, changedGoalIds },
   );
 }
 

@@ -7,8 +7,8 @@ import { assertSessionActive, reportStatus, type SyncContext } from "./syncConte
 import { INITIAL_SYNC_STATUS } from "./syncStatus";
 import { watchLocalChanges } from "./watchLocalChanges";
 
-const INITIAL_RETRY_DELAYS = [5000, 30_000];
-const MAX_RETRY_DELAY = 300_000;
+const INITIAL_RETRY_DELAYS_MS = [5000, 30_000];
+const MAX_RETRY_DELAY_MS = 300_000;
 
 export type SyncSession = {
   /** Resolves when a sync that began after the call has ended. A failure goes to the status. */
@@ -51,7 +51,10 @@ export function startSyncSession(
       if (context.signal.aborted) return;
       const failure = error instanceof ApiError ? "request" : "storage";
       reportStatus(context, { phase: "idle", failure });
-      retryTimer = setTimeout(syncIfOnline, INITIAL_RETRY_DELAYS[failureCount] ?? MAX_RETRY_DELAY);
+      retryTimer = setTimeout(
+        syncIfOnline,
+        INITIAL_RETRY_DELAYS_MS[failureCount] ?? MAX_RETRY_DELAY_MS,
+      );
       failureCount++;
       // If storage refuses the sign-out, the retry meets the same error and tries again.
       if (hasErrorCode(error, "unauthorized")) await Promise.allSettled([onUnauthorized()]);

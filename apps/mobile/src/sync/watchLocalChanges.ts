@@ -3,7 +3,7 @@ import type { AppStore } from "../store/storeTypes";
 import { selectDirtyCount } from "./dirtyRecords";
 
 /** Joins a run of taps into one push, and is over before the user has put the phone away. */
-const DEBOUNCE_DELAY = 1000;
+const DEBOUNCE_DELAY_MS = 1000;
 
 const RECORD_FIELDS = ["core", "entries", "tasks", "completions"] as const;
 
@@ -22,7 +22,7 @@ export function watchLocalChanges(store: AppStore, listener: () => void): Unsubs
     clearTimeout(timer);
     timer = setTimeout(() => {
       if (selectDirtyCount(store.getState()) > 0) listener();
-    }, DEBOUNCE_DELAY);
+    }, DEBOUNCE_DELAY_MS);
   });
 
   return () => {

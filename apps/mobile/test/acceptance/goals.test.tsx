@@ -6,7 +6,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  resumeAt,
+  resumeAppAt,
   runAccessibilityAction,
   typeText,
 } from "../renderApp";
@@ -46,7 +46,7 @@ describe("2. daily goal logging", () => {
 describe("3. a Monday, Wednesday and Friday goal on a Tuesday", () => {
   beforeEach(async () => {
     const services = await renderApp();
-    await resumeAt(services, "2027-01-11T12:00:00Z");
+    await resumeAppAt(services, "2027-01-11T12:00:00Z");
     await pressButton("Create goal");
     await typeText("Name", "Guitar");
     await pressButton("Schedule");
@@ -55,7 +55,7 @@ describe("3. a Monday, Wednesday and Friday goal on a Tuesday", () => {
     await pressControl("checkbox", "Friday");
     await pressButton("Done");
     await pressButton("Save");
-    await resumeAt(services, "2027-01-12T12:00:00Z");
+    await resumeAppAt(services, "2027-01-12T12:00:00Z");
   });
 
   test("it is absent from the dashboard", () => {

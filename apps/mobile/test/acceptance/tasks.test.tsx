@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openTab, pressButton, pressControl, renderApp, resumeAt, typeText } from "../renderApp";
+import { openTab, pressButton, pressControl, renderApp, resumeAppAt, typeText } from "../renderApp";
 import { buildTaskRecords } from "../taskStore";
 
 const TITLE = "Water the plants";
@@ -34,7 +34,7 @@ describe("8. tasks mode", () => {
     const services = await addTaskOnSaturday();
     await openTab("Today");
     expect(queryCheckbox()).toBeNull();
-    await resumeAt(services, "2027-01-16T08:00:00Z");
+    await resumeAppAt(services, "2027-01-16T08:00:00Z");
     expect(queryCheckbox()).toBeOnTheScreen();
   });
 });

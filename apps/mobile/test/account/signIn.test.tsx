@@ -28,7 +28,7 @@ async function openCodeStep(existingServices?) {
   return services;
 }
 
-const failOnce = ({ apiClient }, methodName, code, retryAfterSeconds = 0) =>
+const failNextRequest = ({ apiClient }, methodName, code, retryAfterSeconds = 0) =>
   apiClient.interceptOnce(methodName, () =>
     Promise.reject(createApiError(code, { retryAfterSeconds })),
   );
@@ -48,14 +48,14 @@ describe("the email step", () => {
     ["rate_limited", 30, /^Too many attempts .* Try again in 30 seconds/],
     ["not_configured", 0, /built without a server/],
   ])("explains %s and keeps the address", async (code, retryAfterSeconds, message) => {
-    failOnce(await openEmailStep(), "requestCode", code, retryAfterSeconds);
+    failNextRequest(await openEmailStep(), "requestCode", code, retryAfterSeconds);
     await submitEmail();
     expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(EMAIL);
   });
 
   test("continues with the server's countdown if a code was just sent", async () => {
-    failOnce(await openEmailStep(), "requestCode", "code_cooldown", 42);
+    failNextRequest(await openEmailStep(), "requestCode", "code_cooldown", 42);
     await submitEmail();
     expect(screen.getByText("Send a new code in 0:42")).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe("the code step", () => {
     ["too_many_attempts", /^Too many wrong codes/],
     ["unreachable", "Couldn't reach the server"],
   ])("explains %s", async (code, message) => {
-    failOnce(await openCodeStep(), "verifyCode", code);
+    failNextRequest(await openCodeStep(), "verifyCode", code);
     await typeCode("000000");
     expect(screen.getByRole("alert", { name: message })).toBeOnTheScreen();
   });
@@ -168,4 +168,12 @@ describe("over another account's data", () => {
     await pressButton("Cancel");
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(OTHER_EMAIL);
   });
+});
+
+test("signing in again after the account was deleted warns that the phone has the only copy", async () => {
+  const services = await renderSignedInApp();
+  await services.apiClient.deleteAccount(services.tokenStore.token);
+  await runAndSettle(services.appLifecycle.emitForeground);
+  await signIn(services);
+  expect(screen.getByText(/may hold the only copy/)).toBeOnTheScreen();
 });

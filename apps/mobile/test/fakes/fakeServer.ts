@@ -28,7 +28,7 @@ export function createFakeServer() {
   const usersByEmail = new Map();
   let sequence = 100_000;
 
-  function authenticate(token: string) {
+  function authenticateToken(token: string) {
     if (!server.usersByToken.has(token)) throw createApiError("unauthorized");
     return server.usersByToken.get(token);
   }
@@ -56,18 +56,18 @@ export function createFakeServer() {
       return server.createCredentials(email);
     },
     async signOut(token) {
-      authenticate(token);
+      authenticateToken(token);
       server.usersByToken.delete(token);
     },
     async deleteAccount(token) {
-      const user = authenticate(token);
+      const user = authenticateToken(token);
       usersByEmail.delete(user.email);
       for (const [key, owner] of server.usersByToken) {
         if (owner === user) server.usersByToken.delete(key);
       }
     },
     async pushChanges(token, changeSet) {
-      const { rows } = authenticate(token);
+      const { rows } = authenticateToken(token);
       validatePush(changeSet);
       const winners = [];
       for (const row of toRows(changeSet)) {
@@ -78,7 +78,7 @@ export function createFakeServer() {
       return toChangeSet(winners);
     },
     async pullChanges(token, { since = "0" }) {
-      const rows = [...authenticate(token).rows.values()]
+      const rows = [...authenticateToken(token).rows.values()]
         .filter((row) => row.sequence > Number(since))
         .sort((first, second) => first.sequence - second.sequence);
       const page = rows.slice(0, server.pageSize);

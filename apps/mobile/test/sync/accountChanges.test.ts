@@ -34,12 +34,17 @@ describe("another account signing in", () => {
     expect(device.server.listRecords(OTHER_EMAIL)).toMatchObject(expected);
   });
 
-  test("changes nothing and revokes the new token when the user cancels", async () => {
+  test("changes nothing when the user cancels", async () => {
     const device = await createPreviouslyUsedPhone();
     const expectedData = device.store.getState().data;
-    device.apiClient.calls.length = 0;
     await device.signInAs(OTHER_EMAIL, async () => undefined);
     expect(device.store.getState().data).toBe(expectedData);
+  });
+
+  test("revokes the new token when the user cancels", async () => {
+    const device = await createPreviouslyUsedPhone();
+    device.apiClient.calls.length = 0;
+    await device.signInAs(OTHER_EMAIL, async () => undefined);
     expect(device.apiClient.calls).toEqual(["signOut"]);
   });
 
@@ -103,10 +108,15 @@ describe.each([0, 1, 2, 3, 4, 5, 6])(
 );
 
 describe("account deletion", () => {
-  test("removes the server's records and keeps the phone's, without a userId", async () => {
+  test("removes the server's records", async () => {
     const device = await createSignedInDevice(records);
     await device.deleteAccount("keep");
     expect(device.server.listRecords(EMAIL).entries).toEqual([]);
+  });
+
+  test("keeps the phone's records without a userId", async () => {
+    const device = await createSignedInDevice(records);
+    await device.deleteAccount("keep");
     expect(device.listRecords().entries).toMatchObject([{ isDirty: true }]);
     expect(device.getAccount()).toEqual(INITIAL_DATA.account);
   });

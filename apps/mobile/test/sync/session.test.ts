@@ -85,11 +85,16 @@ describe("a 401", () => {
 });
 
 describe("sign-out", () => {
-  test("revokes the token and keeps the records", async () => {
+  test("revokes the token", async () => {
     const device = await createSignedInDevice(records);
     await device.signOut();
     expect(device.server.usersByToken.size).toBe(0);
     expect(device.tokenStore.token).toBeNull();
+  });
+
+  test("keeps the records", async () => {
+    const device = await createSignedInDevice(records);
+    await device.signOut();
     expect(device.listRecords().entries).toHaveLength(1);
   });
 

@@ -6,7 +6,7 @@ import { type DayIndex, MILLISECONDS_PER_DAY, toDayIndex, toLocalDate } from "./
 const formattersByZone = new Map<string, Intl.DateTimeFormat>();
 const midnightOffsets = new Map<string, number>();
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =

@@ -1,7 +1,7 @@
 import type { Hundredths } from "../amount/hundredths";
 import { type DayIndex, type DayRange, getWeekRange, toDayIndex } from "../date/dayIndex";
 import { findNextDueDay } from "../schedule/findNextDueDay";
-import { isCumulativeRule } from "../schedule/scheduleRule";
+import { getRequiredDayCount, isCumulativeRule } from "../schedule/scheduleRule";
 import { getDayTotal } from "./dailyTotals";
 import type { GoalContext } from "./goalContext";
 import { listInactiveRanges, overlapsAnyRange } from "./goalStatus";
@@ -68,7 +68,7 @@ function getPeriodStatus(
   const { rule, target } = period.segment;
   const isMet =
     rule.kind === "weeklyCount"
-      ? period.qualifyingDayCount >= (rule.timesPerWeek ?? 1)
+      ? period.qualifyingDayCount >= getRequiredDayCount(rule)
       : period.total >= target;
   if (isMet) return "met";
   if (period.startDay > today) return "upcoming";

@@ -68,3 +68,17 @@ test("a revision that reaches past the effective date is shortened", () => {
     { validThrough: "2027-01-13", target: 10, schedule: DAILY },
   ]);
 });
+
+test("changing back on the same day removes the revision", () => {
+  const yearly = buildRule({ kind: "yearly", yearMonth: 12, yearDay: 31 });
+  const revisions = [{ validThrough: "2027-01-13", target: 10, schedule: yearly }];
+  const context = buildContext({ goal: { revisions }, amounts: { 4: 8 } });
+  expect(planRuleChange(context, 10, yearly).revisions).toEqual([]);
+});
+
+test("a saved change that has not taken effect keeps its effective date", () => {
+  const revisions = [{ validThrough: "2027-01-31", target: 5, schedule: DAILY }];
+  expect(planRuleChange(buildContext({ goal: { revisions } }), 10, DAILY).effectiveDate).toBe(
+    "2027-02-01",
+  );
+});

@@ -19,6 +19,12 @@ export function getValuesOn(
   return revision ?? { target: goal.target, schedule: normalizeRule(schedule) };
 }
 
+/** The future date from which the goal's current values apply, or null if they already do. */
+export function findPendingDate({ goal, today }: GoalContext): LocalDate | null {
+  const validThrough = goal.revisions.at(-1)?.validThrough;
+  return validThrough && validThrough >= today ? addDays(validThrough, 1) : null;
+}
+
 function getEffectiveDate(
   period: GoalPeriod | null,
   rule: ScheduleRule,
@@ -36,7 +42,7 @@ export function planRuleChange(
 ): RuleChangePlan {
   const { goal, schedule, dailyTotals, today } = context;
   if (target === goal.target && isSameRule(rule, schedule)) {
-    return { effectiveDate: null, revisions: goal.revisions };
+    return { effectiveDate: findPendingDate(context), revisions: goal.revisions };
   }
 
   const period = findPeriodOn(context, toDayIndex(today));
@@ -49,5 +55,10 @@ export function planRuleChange(
     (revision) => revision.validThrough < validThrough,
   );
   const revision = { ...getValuesOn(context, validThrough), validThrough };
-  return { effectiveDate, revisions: [...earlierRevisions, revision] };
+  // Changing back needs no revision, whose boundary would split the current period.
+  const isReverted = revision.target === target && isSameRule(revision.schedule, rule);
+  return {
+    effectiveDate,
+    revisions: isReverted ? earlierRevisions : [...earlierRevisions, revision],
+  };
 }

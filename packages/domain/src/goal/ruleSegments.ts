@@ -1,6 +1,7 @@
 import { type Hundredths, toHundredths } from "../amount/hundredths";
 import { type DayRange, MAX_DATE, toDayIndex } from "../date/dayIndex";
 import type { ScheduleRule } from "../records";
+import { getRequiredDayCount } from "../schedule/scheduleRule";
 import type { GoalPlan } from "./goalContext";
 
 /** Consecutive days of a goal that one target and one schedule judge. */
@@ -12,7 +13,7 @@ export type RuleSegment = DayRange & {
 };
 
 export function calculateDailyTarget(target: number, rule: ScheduleRule): Hundredths {
-  return Math.ceil(toHundredths(target) / (rule.timesPerWeek ?? 1));
+  return Math.ceil(toHundredths(target) / getRequiredDayCount(rule));
 }
 
 /** Splits the days from `startDate` to `endDate` at the goal's revisions, oldest first. */

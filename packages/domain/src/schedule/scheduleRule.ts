@@ -44,3 +44,8 @@ export function isSameRule(first: ScheduleRule, second: ScheduleRule): boolean {
 export function isCumulativeRule({ kind }: ScheduleRule): boolean {
   return kind === "monthly" || kind === "yearly";
 }
+
+/** How many days of one period must reach the daily target. */
+export function getRequiredDayCount({ timesPerWeek }: ScheduleRule): number {
+  return timesPerWeek ?? 1;
+}

@@ -14,9 +14,9 @@ test.each([
   ["a future start is kept", { dueDate: "2027-03-01" }, "2027-03-01"],
   ["a monthly rule keeps its day of the month", { recurrence: "monthly" }, "2027-03-07"],
   [
-    "a monthly rule on the 31st does not drift to the 28th",
+    "a monthly rule on the 31st starts on the last day of February",
     { recurrence: "monthly", dueDate: "2027-01-31" },
-    "2027-03-31",
+    "2027-02-28",
   ],
   ["a yearly rule keeps its date", { recurrence: "yearly" }, "2028-01-07"],
   ["a one-time task can be dated in the past", { recurrence: "none" }, "2027-01-07"],

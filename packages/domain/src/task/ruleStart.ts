@@ -1,7 +1,7 @@
-import { toDayIndex, toLocalDate } from "../date/dayIndex";
+import { type DayIndex, toDayIndex, toLocalDate } from "../date/dayIndex";
 import { getDayOfMonth } from "../date/month";
 import type { LocalDate } from "../records";
-import { findNextTaskDay, isRecurring, type TaskRule } from "./recurrence";
+import { findNextTaskDay, findPreviousTaskDay, isRecurring, type TaskRule } from "./recurrence";
 
 function hasSameWeekdays(first: TaskRule, second: TaskRule): boolean {
   return (
@@ -24,19 +24,26 @@ function isNewRule(previous: TaskRule, next: TaskRule, today: LocalDate): boolea
   );
 }
 
-/** The first due date from `today` on that has the day of the month of `dueDate`. */
-function findNextAnchorDate(rule: TaskRule, dueDate: LocalDate, today: LocalDate): LocalDate {
-  const endlessRule = { ...rule, recurrenceEndDate: null };
-  const dayOfMonth = getDayOfMonth(toDayIndex(dueDate));
-  let day = findNextTaskDay(endlessRule, toDayIndex(today));
-  while (day !== null && getDayOfMonth(day) !== dayOfMonth) {
-    day = findNextTaskDay(endlessRule, day + 1);
-  }
-  return day === null ? today : toLocalDate(day);
+function followsDueDate({ recurrence }: TaskRule): boolean {
+  return recurrence === "monthly" || recurrence === "yearly";
 }
 
 /**
- * The `dueDate` to store when `previous` is edited into `next`. A new recurrence rule starts today
+ * The `dueDate` to store for a series that starts on `startDate`. If a short month moved that
+ * occurrence to its last day, this is the latest earlier one on the rule's own day of the month.
+ */
+export function findAnchorDate(rule: TaskRule, startDate: LocalDate): LocalDate {
+  if (!followsDueDate(rule) || rule.dueDate === null) return startDate;
+  const dayOfMonth = getDayOfMonth(toDayIndex(rule.dueDate));
+  let day: DayIndex | null = toDayIndex(startDate);
+  while (day !== null && getDayOfMonth(day) !== dayOfMonth) {
+    day = findPreviousTaskDay({ ...rule, recurrenceEndDate: null }, day - 1);
+  }
+  return day === null ? startDate : toLocalDate(day);
+}
+
+/**
+ * The first possible date when `previous` is edited into `next`. A new recurrence rule starts today
  * at the earliest, so it adds no missed days. `previous` is undefined for a new task.
  */
 export function resolveStartDate(
@@ -47,6 +54,8 @@ export function resolveStartDate(
   if (!isRecurring(next)) return next.dueDate;
   const dueDate = next.dueDate ?? today;
   if (!previous || dueDate >= today || !isNewRule(previous, next, today)) return dueDate;
-  const followsDueDate = next.recurrence === "monthly" || next.recurrence === "yearly";
-  return followsDueDate ? findNextAnchorDate(next, dueDate, today) : today;
+  const day = followsDueDate(next)
+    ? findNextTaskDay({ ...next, recurrenceEndDate: null }, toDayIndex(today))
+    : null;
+  return day === null ? today : toLocalDate(day);
 }

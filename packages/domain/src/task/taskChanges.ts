@@ -1,10 +1,10 @@
+import { toDayIndex, toLocalDate } from "../date/dayIndex";
 import { getDateInZone } from "../date/timeZone";
 import { deriveId } from "../deriveId";
 import {
   type ChangeSet,
   EPOCH,
   type LocalDate,
-  type LocalTime,
   type Task,
   type TaskCompletion,
   type Timestamp,
@@ -15,21 +15,13 @@ import {
   type TaskContext,
   type TaskOccurrence,
 } from "./occurrences";
-import { isRecurring, type TaskRule } from "./recurrence";
-import { hasSeriesEnded, resolveStartDate } from "./ruleStart";
+import { isRecurring, listTaskDueDays, type TaskRule } from "./recurrence";
+import { findAnchorDate, hasSeriesEnded, resolveStartDate } from "./ruleStart";
 
 /** The fields of a task that the user edits. */
 export type TaskFields = TaskRule & Pick<Task, "id" | "title" | "dueTime">;
 
 type TaskChanges = Pick<ChangeSet, "tasks" | "completions">;
-
-export function getTaskReminderId(taskId: string): string {
-  return deriveId(taskId, "reminder");
-}
-
-export function getDefaultReminderTime(dueTime: LocalTime | null): LocalTime {
-  return dueTime ?? "09:00";
-}
 
 /** The record, if one is needed, that gives an occurrence its `completedAt`. `EPOCH` skips it. */
 export function planCompletion(
@@ -58,7 +50,9 @@ function normalizeFields(
   return {
     ...fields,
     // Midnight can pass between validation and the save, and move the start past the end.
-    dueDate: hasSeriesEnded(fields, startDate) ? fields.recurrenceEndDate : startDate,
+    dueDate: hasSeriesEnded(fields, startDate)
+      ? fields.recurrenceEndDate
+      : findAnchorDate(fields, startDate),
     recurWeekdays: fields.recurrence === "weekly" ? fields.recurWeekdays : [],
   };
 }
@@ -93,6 +87,18 @@ function listAffectedOccurrences(
     : [];
 }
 
+/** Skips for the open occurrences between the stored `dueDate` and the start of the series. */
+function listSkipsBeforeStart(
+  context: TaskContext,
+  task: Task,
+  startDate: LocalDate,
+): TaskOccurrence[] {
+  return listTaskDueDays(task, { startDay: 0, endDay: toDayIndex(startDate) - 1 })
+    .flatMap((day) => findOccurrence(context, task, toLocalDate(day)) ?? [])
+    .filter(({ completedAt }) => completedAt === null)
+    .map((occurrence) => ({ ...occurrence, completedAt: EPOCH }));
+}
+
 /** Creates a task, or edits `previous`. A one-time task stays done or open when its date changes. */
 export function planTaskEdit(
   context: TaskContext,
@@ -106,7 +112,10 @@ export function planTaskEdit(
     updatedAt: now,
     deletedAt: null,
   };
+  const startDate = resolveStartDate(previous, fields, context.today);
   const affected = previous ? listAffectedOccurrences(context, previous, task) : [];
+  if (startDate && !hasSeriesEnded(task, startDate))
+    affected.push(...listSkipsBeforeStart(context, task, startDate));
   return {
     tasks: [task],
     completions: affected.flatMap((occurrence) => planCompletion(context, occurrence, now)),

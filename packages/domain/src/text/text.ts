@@ -1,5 +1,5 @@
-/** The digit zero of the Arabic-Indic, Persian, Devanagari and Bengali keypads. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
+/** The digit zero in Arabic-Indic, Persian, Devanagari, Bengali, Thai, Tibetan and Myanmar. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xf20, 0x1040];
 
 const ASCII_SEPARATORS: Record<string, string> = { "٫": ".", "٬": ",", "。": "." };
 

@@ -2,7 +2,8 @@ import { listWeekdays, type WeekStart } from "@inchstone/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useFormatter } from "../appContexts";
-import { DayToggle, toggleNumber } from "./DayToggle";
+import { DayToggle } from "./DayToggle";
+import { toggleNumber } from "./toggleNumber";
 
 type WeekdayPickerProps = {
   weekdays: number[];

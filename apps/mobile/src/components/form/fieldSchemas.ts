@@ -2,11 +2,17 @@ import { type AmountError, countCodePoints, MIN_AMOUNT, parseAmount } from "@inc
 import { z } from "zod";
 import type { NumberFormatter } from "../../format/createNumberFormatter";
 
+/** White space, and the zero-width spaces that pasted text can carry. */
+const EDGE_SPACE = /^[\s\u200b\u2060]+|(?<![\s\u200b\u2060])[\s\u200b\u2060]+$/g;
+/** Half of an emoji, which the server refuses. With the `u` flag a whole pair does not match. */
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
 /** Trimmed text of at most `maxLength` code points. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite((text) => text.replace(EDGE_SPACE, ""))
+    .refine((text) => !LONE_SURROGATE.test(text), "Remove the broken character")
     .refine((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer`);
 }
 

@@ -23,7 +23,9 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isDisabledRef.current) return navigation.dispatch(data.action);
+    // A save that ends while the question is open closes the screen itself.
+    if ((await confirmDiscard()) && !isDisabledRef.current) navigation.dispatch(data.action);
   });
 
   return () => {

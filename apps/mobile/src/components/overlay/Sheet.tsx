@@ -16,7 +16,7 @@ import { SheetScrollView } from "./SheetScrollView";
 import { useBackButton } from "./useBackButton";
 
 const DISMISS_DISTANCE = 80;
-const TRANSITION_DURATION = 220;
+const TRANSITION_DURATION_MS = 220;
 
 type SheetProps = {
   /** A string is shown as the title. Dragging the header down dismisses the sheet. */
@@ -43,13 +43,16 @@ export function Sheet({ header, footer, onDismiss, children }: SheetProps): Reac
   useBackButton(onDismiss);
 
   // Not `SlideInDown`, which ends at the position that the sheet had before the keyboard opened.
-  useEffect(() => dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION })), [dragOffset]);
+  useEffect(
+    () => dragOffset.set(withTiming(0, { duration: TRANSITION_DURATION_MS })),
+    [dragOffset],
+  );
 
   return (
     <>
       <Animated.View
-        entering={FadeIn.duration(TRANSITION_DURATION)}
-        exiting={FadeOut.duration(TRANSITION_DURATION)}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
         <Pressable aria-hidden onPress={() => onDismiss()} className="flex-1 bg-backdrop" />
@@ -60,7 +63,7 @@ export function Sheet({ header, footer, onDismiss, children }: SheetProps): Reac
         style={[styles.container, { paddingTop: insets.top + 8 }]}
       >
         <Animated.View
-          exiting={SlideOutDown.duration(TRANSITION_DURATION)}
+          exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
           style={styles.shrinkable}
         >
           <Animated.View style={[styles.shrinkable, dragStyle]}>

@@ -10,7 +10,7 @@ export const TOAST_BOTTOM_OFFSET = 88;
 /** Points between the safe area and a top toast, which clear a screen's title. */
 const TOAST_TOP_OFFSET = 80;
 
-const TOAST_TIMEOUT = 5000;
+const TOAST_TIMEOUT_MS = 5000;
 
 export type ToastRequest = { message: string; onUndo?(): void };
 
@@ -25,7 +25,7 @@ export function Toast({ message, onUndo, edge, onDismiss }: ToastProps): ReactNo
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(onDismiss, TOAST_TIMEOUT);
+    const timer = setTimeout(onDismiss, TOAST_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [message, onDismiss]);
 

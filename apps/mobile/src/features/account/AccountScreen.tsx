@@ -1,10 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import Clock from "lucide-react-native/icons/clock";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
 import { Button } from "../../components/Button";
@@ -13,6 +12,7 @@ import { ListCard } from "../../components/list/ListCard";
 import { ListRow } from "../../components/list/ListRow";
 import { SectionHeader } from "../../components/SectionHeader";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
+import { useCloseScreen } from "../../components/screen/useCloseScreen";
 import { Text } from "../../components/Text";
 import { useAppSelector } from "../../store/hooks";
 import { selectAccount } from "../../sync/accountState";
@@ -61,15 +61,15 @@ function SyncSection(): ReactNode {
 }
 
 export function AccountScreen(): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useEffectEvent(useCloseScreen());
   const { email } = useAppSelector(selectAccount);
   // Outlives a sign-out, so the screen keeps its content while it slides away.
   const [displayedEmail] = useState(email ?? "");
   const { pendingAction, requestSignOut, requestDeletion } = useAccountActions();
 
   useEffect(() => {
-    if (email === null && pendingAction === null) navigation.goBack();
-  }, [email, pendingAction, navigation]);
+    if (email === null && pendingAction === null) closeScreen();
+  }, [email, pendingAction]);
 
   return (
     <ScrollScreen title="Account">

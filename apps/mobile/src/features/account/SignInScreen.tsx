@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { usePreventRemove } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { ScrollScreen } from "../../components/screen/ScrollScreen";
+import { useCloseScreen } from "../../components/screen/useCloseScreen";
 import { useToast } from "../../components/toast/ToastProvider";
 import { useAppSelector } from "../../store/hooks";
 import { selectAccount } from "../../sync/accountState";
@@ -10,7 +11,7 @@ import { FirstSyncStep } from "./signIn/FirstSyncStep";
 import type { SentCode } from "./signIn/useCodeRequest";
 
 export function SignInScreen(): ReactNode {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const { email, expiredEmail, isPullIncomplete } = useAppSelector(selectAccount);
   const isSignedIn = email !== null;
@@ -27,7 +28,7 @@ export function SignInScreen(): ReactNode {
 
   const finishSignIn = useEffectEvent((): void => {
     showToast({ message: `Signed in as ${email}` });
-    navigation.goBack();
+    closeScreen();
   });
 
   useEffect(() => {

@@ -1,12 +1,8 @@
 import { ApiError, type ApiErrorCode } from "../../api/ApiError";
 import { formatCount } from "../../format/units";
+import { FAILURE_MESSAGES } from "../failureMessages";
 
 export const INVALID_EMAIL_MESSAGE = "Enter an email address, such as name@example.com";
-
-export const FAILURE_MESSAGES = {
-  request: "Couldn't reach the server",
-  storage: "Couldn't save, try again",
-};
 
 function formatWait(seconds: number): string {
   if (seconds < 60) return formatCount(seconds, "second");

@@ -6,7 +6,8 @@ import { useAppStore } from "../../store/hooks";
 import { selectAccount } from "../../sync/accountState";
 import type { LocalDataChoice } from "../../sync/accountThunks";
 import { selectDirtyCount } from "../../sync/dirtyRecords";
-import { describeError, FAILURE_MESSAGES } from "./errorText";
+import { FAILURE_MESSAGES } from "../failureMessages";
+import { describeError } from "./errorText";
 import { useSyncEngine } from "./SyncProvider";
 
 type ActionName = "signOut" | "deleteAccount";

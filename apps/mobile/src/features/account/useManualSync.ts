@@ -1,7 +1,7 @@
 import { useToast } from "../../components/toast/ToastProvider";
 import { useAppStore } from "../../store/hooks";
 import { selectAccount } from "../../sync/accountState";
-import { FAILURE_MESSAGES } from "./errorText";
+import { FAILURE_MESSAGES } from "../failureMessages";
 import { useSyncEngine } from "./SyncProvider";
 
 /** The returned function syncs at the user's request, so a failure is shown in a toast. */

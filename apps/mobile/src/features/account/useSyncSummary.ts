@@ -12,7 +12,7 @@ import type { StatusTileProps } from "./StatusTile";
 import { useSyncStatus } from "./SyncProvider";
 import { useCurrentTime } from "./useCurrentTime";
 
-const REFRESH_INTERVAL = 15_000;
+const REFRESH_INTERVAL_MS = 15_000;
 
 const FAILURE_EXPLANATIONS = {
   request: "Couldn't reach the server. Your changes are safe on this phone.",
@@ -40,16 +40,12 @@ function formatAge(milliseconds: number): string {
 
 /** The sync status of a signed-in user, in words. */
 export function useSyncSummary(): SyncSummary {
-  const { formatAmount } = useFormatter();
+  const { formatLargeCount } = useFormatter();
   const { phase, isOnline, failure, refusedCount } = useSyncStatus();
   const { lastSyncAt } = useAppSelector(selectAccount);
-  const time = useCurrentTime(REFRESH_INTERVAL);
+  const time = useCurrentTime(REFRESH_INTERVAL_MS);
   const waitingCount = Math.max(0, useAppSelector(selectDirtyCount) - refusedCount);
   const lastSyncAge = lastSyncAt && formatAge(time - Date.parse(lastSyncAt));
-
-  function formatChanges(count: number): string {
-    return `${formatAmount(count)} ${count === 1 ? "change" : "changes"}`;
-  }
 
   function describeStatus(): Pick<SyncSummary, "tile" | "headline" | "explanation"> {
     if (!isOnline) {
@@ -57,7 +53,7 @@ export function useSyncSummary(): SyncSummary {
         tile: { icon: CloudOff, tone: "neutral" },
         headline: joinDetails(
           "Offline",
-          waitingCount > 0 && `${formatChanges(waitingCount)} waiting`,
+          waitingCount > 0 && `${formatLargeCount(waitingCount, "change")} waiting`,
         ),
         explanation: "Everything is saved on this phone and will sync when you're back online.",
       };
@@ -79,7 +75,7 @@ export function useSyncSummary(): SyncSummary {
     if (refusedCount > 0) {
       return {
         tile: { icon: CloudAlert, tone: "accent" },
-        headline: `${formatChanges(refusedCount)} couldn't be synced`,
+        headline: `${formatLargeCount(refusedCount, "change")} couldn't be synced`,
         explanation: "What the server refused stays on this phone. Everything else is up to date.",
       };
     }

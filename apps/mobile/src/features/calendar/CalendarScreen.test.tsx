@@ -30,6 +30,13 @@ test("a past day can be logged", async () => {
   expect(screen.getByText("9/10 pages")).toBeOnTheScreen();
 });
 
+test("a met day can take another entry", async () => {
+  await openCalendar({ amounts: { 14: 10 } });
+  await pressButton("Met. Log Read");
+  await pressButton("Save");
+  expect(screen.getByText("15/10 pages")).toBeOnTheScreen();
+});
+
 test("a future day lists its goals read-only", async () => {
   await openCalendar();
   await pressButton(/^Friday, January 15/);

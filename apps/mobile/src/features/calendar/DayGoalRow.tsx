@@ -51,8 +51,10 @@ export function DayGoalRow({ summary, goalDay }: DayGoal): ReactNode {
   const { addEntry } = useLogSheet();
   const date = toLocalDate(goalDay.day);
   const isMet = goalDay.period?.status === "met";
-  // A met week or month can still take an entry on a day that has none.
-  const canLog = findEntryDateError(goal, date, today) === null && !(isMet && goalDay.total > 0);
+  const canLog = findEntryDateError(goal, date, today) === null;
+  // A week or a month can be met by other days. This day then keeps its "+" beside the check.
+  const isMetHere = isMet && goalDay.total > 0 && canLog;
+  const check = <Icon icon={Check} size={22} tone="success" strokeWidth={2.5} />;
 
   return (
     <ListRow
@@ -62,14 +64,15 @@ export function DayGoalRow({ summary, goalDay }: DayGoal): ReactNode {
       hasChevron={false}
       onPress={() => navigation.navigate("GoalDetail", { goalId: goal.id })}
       value={
-        isMet && (
+        isMet &&
+        !isMetHere && (
           <View
             role="img"
             collapsable={false}
             aria-label="Met"
             className={canLog ? "" : "w-touch items-center"}
           >
-            <Icon icon={Check} size={22} tone="success" strokeWidth={2.5} />
+            {check}
           </View>
         )
       }
@@ -77,16 +80,20 @@ export function DayGoalRow({ summary, goalDay }: DayGoal): ReactNode {
         canLog && (
           <Pressable
             role="button"
-            aria-label={`Log ${goal.name}`}
+            aria-label={`${isMetHere ? "Met. " : ""}Log ${goal.name}`}
             onPress={() => addEntry(goal, date)}
-            className="active:opacity-60"
+            className="size-touch items-center justify-center active:opacity-60"
           >
-            <IconTile
-              icon={Plus}
-              shape="circle"
-              color={palette.solid}
-              backgroundColor={palette.tint}
-            />
+            {isMetHere ? (
+              check
+            ) : (
+              <IconTile
+                icon={Plus}
+                shape="circle"
+                color={palette.solid}
+                backgroundColor={palette.tint}
+              />
+            )}
           </Pressable>
         )
       }

@@ -1,7 +1,7 @@
 import { buildGoal, buildId } from "@inchstone/domain/test/builders";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { buildGoalRecords } from "../../../test/goalRecords";
-import { pressButton, renderApp, resumeAt, runAndSettle } from "../../../test/renderApp";
+import { pressButton, renderApp, resumeAppAt, runAndSettle } from "../../../test/renderApp";
 import { readStoredRecords } from "../../../test/storeHelpers";
 import * as statusText from "../goals/statusText";
 
@@ -33,10 +33,35 @@ test("Undo removes the step", async () => {
   expect(screen.getByText("0/10")).toBeOnTheScreen();
 });
 
-test("each tap has a light haptic, and the one that meets the target a success haptic", async () => {
-  const { haptics } = await renderDashboard();
-  for (let tapCount = 0; tapCount < 3; tapCount++) await pressButton(QUICK_ADD);
-  expect(haptics).toMatchObject({ impactCount: 3, successCount: 1 });
+describe("three taps, of which the second meets the target,", () => {
+  async function countHaptics() {
+    const { haptics } = await renderDashboard();
+    for (let tapCount = 0; tapCount < 3; tapCount++) await pressButton(QUICK_ADD);
+    return haptics;
+  }
+
+  test("give three light haptics", async () => {
+    expect((await countHaptics()).impactCount).toBe(3);
+  });
+
+  test("give one success haptic", async () => {
+    expect((await countHaptics()).successCount).toBe(1);
+  });
+});
+
+test("a failed Undo can be tried again", async () => {
+  const { storage } = await renderDashboard();
+  await pressButton(QUICK_ADD);
+  storage.failingWrites = /./;
+  await pressButton("Undo");
+  storage.failingWrites = null;
+  await pressButton("Undo");
+  expect(screen.getByText("0/10")).toBeOnTheScreen();
+});
+
+test("a goal archived before a flight west stays off the dashboard", async () => {
+  await renderDashboard({ goal: { inactiveRanges: [{ startDate: "2027-01-15", endDate: null }] } });
+  expect(screen.getByText("Nothing due today")).toBeOnTheScreen();
 });
 
 test("a tap that cannot be saved shows the error and no progress", async () => {
@@ -61,7 +86,7 @@ test("a tap renders no other goal's card", async () => {
 
 test("the day changes at midnight on an open screen", async () => {
   const services = await renderDashboard();
-  await resumeAt(services, "2027-01-14T23:59:58Z");
+  await resumeAppAt(services, "2027-01-14T23:59:58Z");
   await runAndSettle(() => services.clock.advanceTime(2000), 2000);
   expect(screen.getByText("Friday, January 15")).toBeOnTheScreen();
 });
@@ -83,7 +108,7 @@ test("a tap at 00:01 on a screen rendered the day before has the new date", asyn
 test("a tap at 20:25 in New York has the local date", async () => {
   const services = await renderDashboard();
   services.clock.setTimeZone("America/New_York");
-  await resumeAt(services, "2027-01-10T01:25:00Z");
+  await resumeAppAt(services, "2027-01-10T01:25:00Z");
   await pressButton(QUICK_ADD);
   expect((await readLatestEntry(services)).date).toBe("2027-01-09");
 });

@@ -31,7 +31,7 @@ export const selectDashboardGoals = createSelector(
   [selectGoalSummaries],
   (summaries): DashboardGoals => ({
     goalCount: summaries.length,
-    dueToday: summaries.filter((summary) => summary.isDueToday),
+    dueToday: summaries.filter(({ status, isDueToday }) => status === "active" && isDueToday),
     comingUp: summaries.filter(isComingUp),
   }),
 );

@@ -15,13 +15,13 @@ import { useLogSheet } from "./useLogSheet";
 export function EntryRow({ goal, entry }: { goal: Goal; entry: ProgressEntry }): ReactNode {
   const { formatQuantity, formatRelativeDate } = useFormatter();
   const { editEntry } = useLogSheet();
-  const deleteEntry = useEntryDeletion();
+  const deleteEntryWithUndo = useEntryDeletion();
   const actions: SwipeAction[] = [
     {
       label: "Delete",
       icon: Trash,
       isDestructive: true,
-      onPress: () => deleteEntry(entry, goal.unit),
+      onPress: () => deleteEntryWithUndo(entry, goal.unit),
     },
   ];
   return (

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useFormatter } from "../../components/appContexts";
+import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/form/Chip";
 import { FieldError } from "../../components/form/FieldError";
@@ -70,7 +71,13 @@ export function LogSheet(props: LogSheetProps): ReactNode {
     <Sheet
       header={header}
       onDismiss={requestClose}
-      footer={<Button label="Save" isBusy={form.formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        summary ? (
+          <Button label="Save" isBusy={form.formState.isSubmitting} onPress={submitForm} />
+        ) : (
+          <Banner icon={Trash} variant="error" message="This goal was deleted on another device." />
+        )
+      }
     >
       <View className="items-center">
         <AmountInput
@@ -100,7 +107,10 @@ export function LogSheet(props: LogSheetProps): ReactNode {
             className="max-w-[50%] flex-1"
             isSelected={preset === amount}
             onPress={() =>
-              form.setValue("amount", formatter.formatAmountInput(preset), { shouldValidate: true })
+              form.setValue("amount", formatter.formatAmountInput(preset), {
+                shouldValidate: true,
+                shouldDirty: true,
+              })
             }
           />
         ))}

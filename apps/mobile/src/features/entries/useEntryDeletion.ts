@@ -1,22 +1,16 @@
 import type { ProgressEntry } from "@inchstone/domain";
 import { useFormatter } from "../../components/appContexts";
-import { useToast } from "../../components/toast/ToastProvider";
 import { deleteEntry, saveEntry } from "../../store/entries/entryThunks";
-import { useSave } from "../useSave";
+import { useUndoableSave } from "../useUndoableSave";
 
 /** The returned function deletes an entry and offers Undo. It resolves with false if saving failed. */
 export function useEntryDeletion(): (entry: ProgressEntry, unit: string) => Promise<boolean> {
-  const saveChange = useSave();
-  const { showToast } = useToast();
+  const saveWithUndo = useUndoableSave();
   const { formatQuantity } = useFormatter();
-  return async (entry, unit) => {
-    const isSaved = await saveChange(deleteEntry(entry));
-    if (isSaved) {
-      showToast({
-        message: `Deleted ${formatQuantity(entry.amount, unit)}`,
-        onUndo: () => saveChange(saveEntry(entry)),
-      });
-    }
-    return isSaved;
-  };
+  return (entry, unit) =>
+    saveWithUndo({
+      change: deleteEntry(entry),
+      undo: saveEntry(entry),
+      message: `Deleted ${formatQuantity(entry.amount, unit)}`,
+    });
 }

@@ -13,7 +13,9 @@ import { createAmountSchema, createTextSchema } from "../../components/form/fiel
 import { useDiscardConfirmation } from "../../components/form/useDiscardGuard";
 import type { Formatter } from "../../format/createFormatter";
 import { refreshClock, selectToday } from "../../store/clockSlice";
+import { findStoredEntry } from "../../store/entries/entrySelectors";
 import { useAppStore } from "../../store/hooks";
+import { mergeEdits } from "../../store/mergeEdits";
 import { describeEntryDateError } from "./entryText";
 import { useEntryDeletion } from "./useEntryDeletion";
 import { useEntrySaving } from "./useEntrySaving";
@@ -66,7 +68,7 @@ export function useLogForm(props: LogSheetProps): LogFormActions {
   const store = useAppStore();
   const formatter = useFormatter();
   const storeEntry = useEntrySaving();
-  const deleteEntry = useEntryDeletion();
+  const deleteEntryWithUndo = useEntryDeletion();
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm<LogFormValues, unknown, LogFormOutput>({
     defaultValues: {
@@ -82,17 +84,23 @@ export function useLogForm(props: LogSheetProps): LogFormActions {
     },
   });
   const { isDirty } = form.formState;
+  const getLatestEntry = (): ProgressEntry => findStoredEntry(store.getState(), entry) ?? entry;
 
   return {
     form,
     submitForm: form.handleSubmit(async (values) => {
-      if (await storeEntry({ ...entry, ...values })) onClose();
+      const versions = {
+        initial: entry,
+        edited: { ...entry, ...values },
+        latest: getLatestEntry(),
+      };
+      if (await storeEntry(mergeEdits(versions))) onClose();
     }),
     async requestClose() {
       if (!isDirty || (await confirmDiscard())) onClose();
     },
     async removeEntry() {
-      if (await deleteEntry(entry, goal.unit)) onClose();
+      if (await deleteEntryWithUndo(getLatestEntry(), goal.unit)) onClose();
     },
   };
 }

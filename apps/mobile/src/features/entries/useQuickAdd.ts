@@ -3,7 +3,7 @@ import { useFormatter, useServices } from "../../components/appContexts";
 import { useToast } from "../../components/toast/ToastProvider";
 import { createEntryDraft, deleteEntry } from "../../store/entries/entryThunks";
 import { useAppDispatch } from "../../store/hooks";
-import { useSave } from "../useSave";
+import { useUndoOffer } from "../useUndoableSave";
 import { describeEntryDateError } from "./entryText";
 import { useEntrySaving } from "./useEntrySaving";
 
@@ -13,7 +13,7 @@ export function useQuickAdd(): (goal: Goal) => Promise<void> {
   const formatter = useFormatter();
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const saveChange = useSave();
+  const offerUndo = useUndoOffer();
   const storeEntry = useEntrySaving();
 
   return async (goal) => {
@@ -24,10 +24,8 @@ export function useQuickAdd(): (goal: Goal) => Promise<void> {
     if (dateError) {
       showToast({ message: dateError });
     } else if (await storeEntry(entry)) {
-      showToast({
-        message: `Added ${formatter.formatQuantity(entry.amount, goal.unit)} to ${goal.name}`,
-        onUndo: () => saveChange(deleteEntry(entry)),
-      });
+      const quantity = formatter.formatQuantity(entry.amount, goal.unit);
+      offerUndo(`Added ${quantity} to ${goal.name}`, deleteEntry(entry));
     }
   };
 }

@@ -3,6 +3,7 @@ import {
   fromHundredths,
   type GoalPeriod,
   getStreakUnit,
+  getValuesOn,
   type Hundredths,
   listDueDays,
   MAX_DAY,
@@ -14,12 +15,11 @@ import { describeSchedule } from "../../format/scheduleText";
 import { formatCount, inflectUnit } from "../../format/units";
 import type { GoalSummary } from "../../store/goals/goalSummary";
 
-/** "20 pages every day" */
-export function describeTarget(
-  formatter: Formatter,
-  { goal, schedule, weekStart }: GoalSummary,
-): string {
-  return `${formatter.formatQuantity(goal.target, goal.unit)} ${describeSchedule(formatter, schedule, weekStart).phrase}`;
+/** "20 pages every day", from the values that judge today. */
+export function describeTarget(formatter: Formatter, summary: GoalSummary): string {
+  const { target, schedule } = getValuesOn(summary, summary.today);
+  const { phrase } = describeSchedule(formatter, schedule, summary.weekStart);
+  return `${formatter.formatQuantity(target, summary.goal.unit)} ${phrase}`;
 }
 
 /** "15/20" */

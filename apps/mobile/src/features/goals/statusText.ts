@@ -1,7 +1,8 @@
 import {
-  addDays,
+  findPendingDate,
   fromHundredths,
   type GoalPeriod,
+  getRequiredDayCount,
   isPartialWeek,
   toDayIndex,
 } from "@inchstone/domain";
@@ -19,7 +20,7 @@ function describeRemainder(
   if (period.status === "met") return "Target met";
   const remainder =
     rule.kind === "weeklyCount"
-      ? formatCount((rule.timesPerWeek ?? 1) - period.qualifyingDayCount, "day")
+      ? formatCount(getRequiredDayCount(rule) - period.qualifyingDayCount, "day")
       : formatter.formatQuantity(fromHundredths(target - period.total), goal.unit);
   return `${remainder} to go ${describeDeadline(formatter, period, today)}`;
 }
@@ -34,10 +35,8 @@ export function describeStatus(formatter: Formatter, summary: GoalSummary): stri
 }
 
 /** Facts that apply to only some active goals. */
-export function listStatusNotes(
-  formatter: Formatter,
-  { goal, status, currentPeriod, today }: GoalSummary,
-): string[] {
+export function listStatusNotes(formatter: Formatter, summary: GoalSummary): string[] {
+  const { goal, status, currentPeriod, today } = summary;
   if (status !== "active" || goal.startDate > today) return [];
   const notes: string[] = [];
   if (goal.endDate) {
@@ -47,11 +46,8 @@ export function listStatusNotes(
   }
   if (currentPeriod && isPartialWeek(currentPeriod))
     notes.push("Short week: it won't break your streak");
-  const lastRevision = goal.revisions.at(-1);
-  if (lastRevision && lastRevision.validThrough >= today) {
-    notes.push(
-      `Your change applies from ${formatter.formatInlineDate(addDays(lastRevision.validThrough, 1))}`,
-    );
-  }
+  const pendingDate = findPendingDate(summary);
+  if (pendingDate)
+    notes.push(`Your change applies from ${formatter.formatInlineDate(pendingDate)}`);
   return notes;
 }

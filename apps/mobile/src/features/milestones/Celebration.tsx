@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -47,7 +47,7 @@ export function Celebration({
 
   function extendGoal(): void {
     onClose();
-    navigation.navigate("GoalEditor", { goalId: goal.id, isExtension: true });
+    navigation.dispatch(StackActions.push("GoalEditor", { goalId: goal.id, isExtension: true }));
   }
 
   return (

@@ -14,23 +14,27 @@ export function CelebrationListener(): null {
   const { haptics } = useServices();
   const saveChange = useSave();
   const showCelebration = useCelebration();
-  const next = useAppSelector(selectNextCelebration);
+  const nextCelebration = useAppSelector(selectNextCelebration);
   // `milestoneId` outlives the overlay, so a failure to save `seen` does not reopen it in a loop.
-  const [last, setLast] = useState({ milestoneId: "", isOpen: false });
+  const [lastCelebration, setLastCelebration] = useState({ milestoneId: "", isOpen: false });
 
   const celebrateMilestone = useEffectEvent(async (item: GoalMilestone): Promise<void> => {
     const milestoneId = item.milestone.id;
-    setLast({ milestoneId, isOpen: true });
+    setLastCelebration({ milestoneId, isOpen: true });
     haptics.playSuccess();
     await showCelebration(item);
     await saveChange(markMilestonesSeen(item.milestone.goalId));
-    setLast({ milestoneId, isOpen: false });
+    setLastCelebration({ milestoneId, isOpen: false });
   });
 
   useEffect(() => {
-    if (next && !last.isOpen && next.milestone.id !== last.milestoneId)
-      void celebrateMilestone(next);
-  }, [next, last]);
+    if (
+      nextCelebration &&
+      !lastCelebration.isOpen &&
+      nextCelebration.milestone.id !== lastCelebration.milestoneId
+    )
+      void celebrateMilestone(nextCelebration);
+  }, [nextCelebration, lastCelebration]);
 
   return null;
 }

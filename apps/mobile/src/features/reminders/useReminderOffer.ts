@@ -19,7 +19,7 @@ export function useReminderOffer(): void {
       state.notificationPermission === "granted" && state.data.device.isReminderOfferPending,
   );
 
-  const makeOffer = useEffectEvent(async (): Promise<void> => {
+  const promptToEnableReminders = useEffectEvent(async (): Promise<void> => {
     const disabledCount = listDisabledReminders(store.getState()).length;
     await saveChange(setReminderOfferPending(false));
     if (disabledCount === 0) return;
@@ -34,6 +34,6 @@ export function useReminderOffer(): void {
   });
 
   useEffect(() => {
-    if (isOfferDue && isFocused) void makeOffer();
+    if (isOfferDue && isFocused) void promptToEnableReminders();
   }, [isOfferDue, isFocused]);
 }

@@ -45,10 +45,15 @@ describe("a new task", () => {
     expect(screen.queryByText("Choose at least one day")).toBeNull();
   });
 
-  test("stays open after a failed save, and a retry stores it once", async () => {
+  test("shows an error after a failed save", async () => {
     services.storage.failingWrites = /./;
     await pressButton("Save");
     expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
+  });
+
+  test("is stored once by a retry", async () => {
+    services.storage.failingWrites = /./;
+    await pressButton("Save");
     services.storage.failingWrites = null;
     await pressButton("Save");
     expect(await readTasks()).toMatchObject([{ title: "Buy milk" }]);

@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  resumeAt,
+  resumeAppAt,
   runAccessibilityAction,
 } from "../../../test/renderApp";
 import { readStoredRecords } from "../../../test/storeHelpers";
@@ -52,7 +52,7 @@ describe("today's tasks", () => {
   });
 
   test("an open task becomes overdue when the day changes", async () => {
-    await resumeAt(await renderTasks([buildTaskOn(14)]), "2027-01-15T00:01:00Z");
+    await resumeAppAt(await renderTasks([buildTaskOn(14)]), "2027-01-15T00:01:00Z");
     expect(screen.getByText("Overdue · Jan 14")).toBeOnTheScreen();
   });
 

@@ -9,8 +9,8 @@ import {
   restoreTask,
   skipOccurrence,
 } from "../../store/tasks/taskThunks";
+import { useUndoableSave } from "../useUndoableSave";
 import { describeRecurrence } from "./taskText";
-import { useUndoableSave } from "./useUndoableSave";
 
 /**
  * The returned function deletes a task, or after a question one `occurrence` of a series, and

@@ -17,7 +17,7 @@ import {
   moveSeriesOccurrence,
   undoSeriesMove,
 } from "../../store/tasks/taskThunks";
-import { useUndoableSave } from "./useUndoableSave";
+import { useUndoableSave } from "../useUndoableSave";
 
 /** `value` is the number of days from today. */
 const SHORTCUTS = [

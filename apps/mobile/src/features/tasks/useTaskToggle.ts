@@ -2,7 +2,7 @@ import { isScheduled, type TaskOccurrence } from "@inchstone/domain";
 import { useFormatter, useServices } from "../../components/appContexts";
 import { restoreOccurrence, toggleOccurrence } from "../../store/tasks/taskThunks";
 import { useSave } from "../useSave";
-import { useUndoableSave } from "./useUndoableSave";
+import { useUndoableSave } from "../useUndoableSave";
 
 /** The returned function checks or unchecks an occurrence. */
 export function useTaskToggle(): (occurrence: TaskOccurrence) => Promise<boolean> {

@@ -1,3 +1,4 @@
+import type { Timestamp } from "@inchstone/domain";
 import { refreshClock } from "../clockSlice";
 import type { AppThunk, RootState } from "../storeTypes";
 import { publishData, stageData } from "./dataReducers";
@@ -8,12 +9,14 @@ import type { DataState } from "./dataState";
  * `state.data` only after storage has accepted it, so screens, reminders and sync never see data
  * that was not saved. Rejects with the storage error otherwise.
  */
-export function commitChange(updateData: (state: RootState) => DataState): AppThunk<Promise<void>> {
-  return (dispatch, getState, { enqueueCommit, flushStorage }) =>
+export function commitChange(
+  updateData: (state: RootState, now: Timestamp) => DataState,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { clock, enqueueCommit, flushStorage }) =>
     enqueueCommit(async () => {
       dispatch(refreshClock());
       const previousData = getState().data;
-      const nextData = updateData(getState());
+      const nextData = updateData(getState(), new Date(clock.getTime()).toISOString());
       if (nextData === previousData) return;
 
       try {

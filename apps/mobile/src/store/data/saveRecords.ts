@@ -1,4 +1,4 @@
-import type { ChangeSet, Timestamp } from "@inchstone/domain";
+import { type ChangeSet, EPOCH, type Timestamp } from "@inchstone/domain";
 import { reconcileGoals } from "../goals/reconcileGoals";
 import type { AppThunk, RootState } from "../storeTypes";
 import { commitChange } from "./commitChange";
@@ -6,12 +6,12 @@ import { mergeRecords } from "./mergeRecords";
 import type { RecordResolver } from "./partitions";
 
 /** An edit is always newer than the version it replaces, so a slow clock cannot lose it. */
-function createEditResolver(time: number): RecordResolver {
+function createEditResolver(now: Timestamp): RecordResolver {
   return (incoming, stored) => {
     const previousTime = stored
       ? Math.max(Date.parse(stored.updatedAt), Date.parse(incoming.updatedAt))
       : 0;
-    const updatedAt = new Date(Math.max(time, previousTime + 1)).toISOString();
+    const updatedAt = new Date(Math.max(Date.parse(now), previousTime + 1)).toISOString();
     return { ...incoming, updatedAt, isDirty: true };
   };
 }
@@ -23,15 +23,18 @@ function createEditResolver(time: number): RecordResolver {
 export function saveRecords(
   buildChanges: (state: RootState, now: Timestamp) => Partial<ChangeSet>,
 ): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { clock }) =>
-    dispatch(
-      commitChange((state) => {
-        const time = clock.getTime();
-        const now = new Date(time).toISOString();
-        const changes = buildChanges(state, now);
-        const data = mergeRecords(state.data, changes, createEditResolver(time));
-        const changedGoalIds = (changes.entries ?? []).map((entry) => entry.goalId);
-        return reconcileGoals(data, { today: state.clock.today, now, changedGoalIds });
-      }),
+  return commitChange((state, now) => {
+    const changes = buildChanges(state, now);
+    const { email, lastSyncAt } = state.data.account;
+    // Until the first sync ends, the phone's settings must stay older than the account's.
+    const settingsTime = email !== null && lastSyncAt === null ? EPOCH : now;
+    const { settings, ...records } = changes;
+    const data = mergeRecords(
+      mergeRecords(state.data, records, createEditResolver(now)),
+      { settings },
+      createEditResolver(settingsTime),
     );
+    const changedGoalIds = (changes.entries ?? []).map((entry) => entry.goalId);
+    return reconcileGoals(data, { ...state.clock, now, changedGoalIds });
+  });
 }

@@ -5,6 +5,7 @@ import {
   toLocalDate,
 } from "@inchstone/domain";
 import { createSelector } from "@reduxjs/toolkit";
+import { listMonthPartitions, toMonthKey } from "../data/partitions";
 import type { RootState } from "../storeTypes";
 import { sumGoalEntries, sumPartition } from "./entryTotals";
 
@@ -33,3 +34,13 @@ export const selectRecentEntries = createSelector(
     return { entries, hasMore: startDay > combined.startDay };
   },
 );
+
+/** The stored version of `entry`, which may be a tombstone. */
+export function findStoredEntry(
+  state: RootState,
+  { id, goalId, createdAt }: ProgressEntry,
+): ProgressEntry | undefined {
+  return listMonthPartitions(state.data.entries[goalId] ?? {}, toMonthKey(createdAt))
+    .flatMap(([, partition]) => partition)
+    .find((stored) => stored.id === id);
+}

@@ -1,18 +1,20 @@
 import {
+  addDays,
   COMPLETION_ACHIEVEMENT,
   createMissingMilestones,
-  type LocalDate,
+  EPOCH,
   listEntryAchievements,
   type Milestone,
   type Timestamp,
+  toInstant,
 } from "@inchstone/domain";
 import type { DataState } from "../data/dataState";
 import { mergeRecords } from "../data/mergeRecords";
 import type { RecordResolver } from "../data/partitions";
+import type { ClockState } from "../storeTypes";
 import { type GoalSummary, listGoalSummaries } from "./goalSummary";
 
-type ReconcileOptions = {
-  today: LocalDate;
+type ReconcileOptions = ClockState & {
   now: Timestamp;
   /** The goals whose entries changed. */
   changedGoalIds: string[];
@@ -24,19 +26,39 @@ const resolveDerivedRecord: RecordResolver = (incoming, stored) => ({
   isDirty: stored?.isDirty ?? true,
 });
 
+/** Signed in, this waits for a sync after the end date: another device may have extended the goal. */
+function findCompletionTime(
+  { account }: DataState,
+  { goal, status }: GoalSummary,
+  timeZone: string,
+): Timestamp | null {
+  if (status !== "completed" || goal.endDate === null) return null;
+  const completedAt = new Date(
+    toInstant(addDays(goal.endDate, 1), "00:00", timeZone),
+  ).toISOString();
+  return account.email === null || (account.lastSyncAt ?? EPOCH) >= completedAt
+    ? completedAt
+    : null;
+}
+
 function listNewMilestones(
   data: DataState,
   summary: GoalSummary,
-  options: ReconcileOptions,
+  { now, timeZone, changedGoalIds }: ReconcileOptions,
 ): Milestone[] {
   const goalId = summary.goal.id;
-  const achievements = options.changedGoalIds.includes(goalId)
+  const achievements = changedGoalIds.includes(goalId)
     ? listEntryAchievements(summary, summary.stats)
     : [];
-  if (summary.status === "completed") achievements.push(COMPLETION_ACHIEVEMENT);
-  if (achievements.length === 0) return [];
+  const completedAt = findCompletionTime(data, summary, timeZone);
+  if (achievements.length === 0 && !completedAt) return [];
   const existing = data.core.milestones.filter((milestone) => milestone.goalId === goalId);
-  return createMissingMilestones(goalId, achievements, existing, options.now);
+  return [
+    ...createMissingMilestones(goalId, achievements, existing, now),
+    ...(completedAt
+      ? createMissingMilestones(goalId, [COMPLETION_ACHIEVEMENT], existing, completedAt)
+      : []),
+  ];
 }
 
 /** Refreshes each goal's stored `status` and grants the milestones that are due. */

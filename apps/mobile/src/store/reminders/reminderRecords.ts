@@ -1,4 +1,5 @@
 import type { Reminder, ReminderOwner, Timestamp } from "@inchstone/domain";
+import { isSameValue } from "../mergeEdits";
 import type { RootState } from "../storeTypes";
 
 /** The fields of a reminder that an editor changes. */
@@ -14,10 +15,6 @@ export function toReminderInput({ id, time, weekdays, enabled }: ReminderInput):
   return { id, time, weekdays, enabled };
 }
 
-function isSameReminder(first: ReminderInput, second: ReminderInput): boolean {
-  return JSON.stringify(toReminderInput(first)) === JSON.stringify(toReminderInput(second));
-}
-
 /** The records to save so that `owner` has exactly the reminders of `inputs`. */
 export function buildReminderChanges(
   state: RootState,
@@ -27,7 +24,10 @@ export function buildReminderChanges(
 ): Reminder[] {
   const stored = listOwnerReminders(state, owner.ownerId);
   const edited = inputs
-    .filter((input) => !stored.some((reminder) => isSameReminder(reminder, input)))
+    .filter(
+      (input) =>
+        !stored.some((reminder) => isSameValue(toReminderInput(reminder), toReminderInput(input))),
+    )
     .map((input) => ({ ...input, ...owner, updatedAt: now, deletedAt: null }));
   const removed = stored
     .filter((reminder) => !inputs.some((input) => input.id === reminder.id))

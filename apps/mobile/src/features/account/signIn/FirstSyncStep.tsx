@@ -11,24 +11,22 @@ import { ProgressBar } from "../../../components/charts/ProgressBar";
 import { ListRow } from "../../../components/list/ListRow";
 import type { SyncStatus } from "../../../sync/syncStatus";
 import { useThemeColors } from "../../../theme/useThemeColors";
-import { FAILURE_MESSAGES } from "../errorText";
+import { FAILURE_MESSAGES } from "../../failureMessages";
 import { useSyncEngine, useSyncStatus } from "../SyncProvider";
 import { StepHeader } from "./StepHeader";
 
 function ProgressCard({ phase, pushTotal, pushedCount, pulledCount }: SyncStatus): ReactNode {
   const colors = useThemeColors();
-  const { formatAmount } = useFormatter();
+  const { formatAmount, formatLargeCount } = useFormatter();
   const isUploading = phase === "pushing" && pushTotal > 0;
-  const formatItems = (count: number): string =>
-    `${formatAmount(count)} ${count === 1 ? "item" : "items"}`;
   return (
     <Card className="py-1.5">
       <ListRow
         title={isUploading ? "Backing up this phone" : "Downloading your data"}
         subtitle={
           isUploading
-            ? `${formatAmount(pushedCount)} of ${formatItems(pushTotal)}`
-            : `${formatItems(pulledCount)} so far`
+            ? `${formatAmount(pushedCount)} of ${formatLargeCount(pushTotal, "item")}`
+            : `${formatLargeCount(pulledCount, "item")} so far`
         }
         value={<ActivityIndicator color={colors.accent} />}
       />

@@ -3,6 +3,8 @@ import type { ApiSchemas } from "../../../api/apiTypes";
 import { useServices } from "../../../components/appContexts";
 import { useChoiceSheet } from "../../../components/overlay/useChoiceSheet";
 import { useToast } from "../../../components/toast/ToastProvider";
+import { useAppSelector } from "../../../store/hooks";
+import { selectAccount } from "../../../sync/accountState";
 import type { LocalDataChoice } from "../../../sync/accountThunks";
 import { useSyncEngine } from "../SyncProvider";
 import { CODE_LENGTH, parseCodeInput } from "./signInInput";
@@ -29,6 +31,7 @@ type CodeForm = {
 export function useCodeForm({ sentCode, onCodeSent, onCancel }: CodeFormOptions): CodeForm {
   const { email } = sentCode;
   const { apiClient } = useServices();
+  const { expiredEmail } = useAppSelector(selectAccount);
   const engine = useSyncEngine();
   const requestCode = useCodeRequest();
   const requestChoice = useChoiceSheet();
@@ -42,7 +45,11 @@ export function useCodeForm({ sentCode, onCodeSent, onCancel }: CodeFormOptions)
   function requestLocalDataChoice(): Promise<LocalDataChoice | undefined> {
     return requestChoice<LocalDataChoice>({
       title: "Keep this phone's data?",
-      message: `The goals and tasks on this phone belong to another account. Add them to ${email}, or replace them with that account's data. Replacing erases anything that was never synced.`,
+      // The same address with another user id means that its earlier account was deleted.
+      message:
+        expiredEmail?.toLowerCase() === email.toLowerCase()
+          ? "Your earlier account with this address was deleted, so this phone may hold the only copy of its goals and tasks. Replacing erases them for good."
+          : `The goals and tasks on this phone belong to another account. Add them to ${email}, or replace them with that account's data. Replacing erases everything on this phone.`,
       choices: [
         { value: "keep", label: "Add to this account" },
         { value: "erase", label: "Replace phone data", variant: "danger" },

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { buildGoalRecords } from "../../../../test/goalRecords";
-import { pressButton, renderApp, resumeAt } from "../../../../test/renderApp";
+import { pressButton, renderApp, resumeAppAt } from "../../../../test/renderApp";
 
 async function openGoalDetail(goal) {
   const services = await renderApp(buildGoalRecords({ goal, amounts: { 8: 4, 12: 10, 13: 25 } }));
@@ -33,7 +33,7 @@ test("an archived goal leaves the dashboard", async () => {
 test("a goal restored after a month keeps its streak", async () => {
   const services = await openGoalDetail();
   await pressButton("Archive");
-  await resumeAt(services, "2027-02-14T12:00:00Z");
+  await resumeAppAt(services, "2027-02-14T12:00:00Z");
   await pressButton("Restore");
   expect(screen.getByLabelText("Current streak: 2")).toBeOnTheScreen();
 });

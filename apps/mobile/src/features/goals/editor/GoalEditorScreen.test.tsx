@@ -5,6 +5,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  resumeAppAt,
   typeText,
 } from "../../../../test/renderApp";
 import { readStoredRecords } from "../../../../test/storeHelpers";
@@ -86,6 +87,18 @@ describe("a new goal", () => {
     await pressControl("checkbox", "4 days a week");
     await pressButton("Done");
     expect(screen.getByText("At least 1 session on each of 4 days")).toBeOnTheScreen();
+  });
+
+  test("a typed target stays under a weekly schedule", async () => {
+    await typeText("Target", "1");
+    await selectScheduleKind("Weekly");
+    await pressButton("Done");
+    expect(screen.getByLabelText("Target")).toHaveDisplayValue("1");
+  });
+
+  test("saved after midnight, it starts on the new day", async () => {
+    await resumeAppAt(services, "2027-01-15T00:01:00Z");
+    expect((await saveAndRead()).goals).toMatchObject([{ startDate: "2027-01-15" }]);
   });
 
   test("a monthly schedule stores its days", async () => {

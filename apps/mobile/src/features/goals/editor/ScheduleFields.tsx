@@ -22,7 +22,7 @@ export function ScheduleFields({ form: { control } }: { form: GoalForm }): React
   const formatter = useFormatter();
   const today = useAppSelector(selectToday);
   const weekStart = useAppSelector(selectWeekStart);
-  const [rule, color] = useWatch({ control, name: ["rule", "color"] });
+  const [goalId, rule, color] = useWatch({ control, name: ["id", "rule", "color"] });
   const start = useController({ control, name: "startDate", rules: { deps: "endDate" } });
   const end = useController({ control, name: "endDate" });
   const [startDate, endDate] = [start.field.value, end.field.value];
@@ -32,7 +32,9 @@ export function ScheduleFields({ form: { control } }: { form: GoalForm }): React
         icon={Repeat}
         title="Schedule"
         value={describeSchedule(formatter, rule, weekStart).label}
-        onPress={() => navigation.navigate("SchedulePicker", { rule, color, startDate, endDate })}
+        onPress={() =>
+          navigation.navigate("SchedulePicker", { goalId, rule, color, startDate, endDate })
+        }
       />
       <DateRow
         icon={Calendar}

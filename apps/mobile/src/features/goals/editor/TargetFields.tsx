@@ -1,4 +1,9 @@
-import { calculateDailyTarget, fromHundredths, type ScheduleRule } from "@inchstone/domain";
+import {
+  calculateDailyTarget,
+  fromHundredths,
+  getRequiredDayCount,
+  type ScheduleRule,
+} from "@inchstone/domain";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -80,7 +85,7 @@ export function TargetFields({ form }: { form: GoalForm }): ReactNode {
           />
         </View>
       </View>
-      {target !== null && (rule.timesPerWeek ?? 1) > 1 && (
+      {target !== null && getRequiredDayCount(rule) > 1 && (
         <Text variant="caption" tone="muted">
           At least {formatQuantity(fromHundredths(calculateDailyTarget(target, rule)), unit)} on
           each of {rule.timesPerWeek} days

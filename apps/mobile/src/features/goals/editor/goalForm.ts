@@ -19,7 +19,7 @@ import type { GoalSummary } from "../../../store/goals/goalSummary";
 import type { GoalInput } from "../../../store/goals/goalThunks";
 import type { ReminderInput } from "../../../store/reminders/reminderRecords";
 import { GOAL_COLORS } from "../../../theme/tokens";
-import type { GoalIdea } from "../goalIdeas";
+import type { GoalTemplate } from "../goalTemplates";
 
 export type GoalFormValues = {
   id: string;
@@ -49,7 +49,7 @@ const { indigo, emerald, orange, sky, rose, violet, teal, amber } = GOAL_COLORS;
 const DEFAULT_COLORS = [indigo, emerald, orange, sky, rose, violet, teal, amber];
 
 /** A new goal needs only a name: it is 1 session every day. */
-export function createBlankIdea(goalCount: number): GoalIdea {
+export function createDefaultTemplate(goalCount: number): GoalTemplate {
   const color = (DEFAULT_COLORS[goalCount % DEFAULT_COLORS.length] ?? indigo).light;
   return {
     name: "",

@@ -1,11 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ScheduleRule } from "@inchstone/domain";
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useFormatter, useServices } from "../../../components/appContexts";
 import { useDiscardGuard } from "../../../components/form/useDiscardGuard";
 import { useConfirmation } from "../../../components/overlay/useChoiceSheet";
+import { useCloseScreen } from "../../../components/screen/useCloseScreen";
 import { selectToday } from "../../../store/clockSlice";
 import { selectGoalSummaries, selectGoalSummary } from "../../../store/goals/goalSelectors";
 import type { GoalSummary } from "../../../store/goals/goalSummary";
@@ -16,24 +17,24 @@ import {
   saveGoal,
 } from "../../../store/goals/goalThunks";
 import { useAppSelector, useAppStore } from "../../../store/hooks";
-import { listOwnerReminders, toReminderInput } from "../../../store/reminders/reminderRecords";
-import type { RootState } from "../../../store/storeTypes";
 import { useSave } from "../../useSave";
-import type { GoalIdea } from "../goalIdeas";
+import type { GoalTemplate } from "../goalTemplates";
 import { useStreakDropConfirmation } from "../useStreakDropConfirmation";
 import {
-  createBlankIdea,
+  createDefaultTemplate,
   createGoalSchema,
   type GoalForm,
   type GoalFormValues,
   getExtendedEndDate,
   toFormValues,
 } from "./goalForm";
+import { createGoalInput, mergeGoalEdits, readGoalInput } from "./goalInput";
+import { useNewGoalDefaults } from "./useNewGoalDefaults";
 
 export type GoalEditorParams = {
   /** Absent for a new goal. */
   goalId?: string;
-  idea?: GoalIdea;
+  template?: GoalTemplate;
   /** Proposes a later end date for a completed goal. */
   isExtension?: boolean;
   /** Set by the schedule picker when it closes. */
@@ -48,82 +49,64 @@ type GoalEditor = {
   requestDeletion(): Promise<void>;
 };
 
-function getInitialInput(
-  state: RootState,
-  params: GoalEditorParams,
-  generateId: () => string,
-): GoalInput {
-  const summary = selectGoalSummary(state, params.goalId);
-  if (summary) {
-    const { goal, schedule } = summary;
-    const endDate = params.isExtension ? getExtendedEndDate(summary) : goal.endDate;
-    const reminders = listOwnerReminders(state, goal.id).map(toReminderInput);
-    return { fields: { ...goal, endDate }, rule: schedule, reminders, appliesToPast: false };
-  }
-  const { rule, ...idea } = params.idea ?? createBlankIdea(selectGoalSummaries(state).length);
-  const fields = {
-    ...idea,
-    id: generateId(),
-    scheduleId: generateId(),
-    customCategory: null,
-    startDate: selectToday(state),
-    endDate: null,
-  };
-  return { fields, rule, reminders: [], appliesToPast: false };
-}
-
 export function useGoalEditor(params: GoalEditorParams): GoalEditor {
   const store = useAppStore();
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { generateId } = useServices();
+  const closeScreen = useCloseScreen();
   const saveChange = useSave();
   const requestConfirmation = useConfirmation();
   const confirmStreakDrop = useStreakDropConfirmation();
   const summary = useAppSelector((state) => selectGoalSummary(state, params.goalId));
   const [original] = useState(summary);
-  const [defaultValues] = useState(() =>
-    toFormValues(formatter, getInitialInput(store.getState(), params, generateId)),
-  );
+  const [initial] = useState(() => {
+    const state = store.getState();
+    const template = params.template ?? createDefaultTemplate(selectGoalSummaries(state).length);
+    return original
+      ? readGoalInput(state, original)
+      : createGoalInput(template, selectToday(state), generateId);
+  });
+  const endDate =
+    original && params.isExtension ? getExtendedEndDate(original) : initial.fields.endDate;
   const form = useForm<GoalFormValues, unknown, GoalInput>({
-    defaultValues,
+    defaultValues: { ...toFormValues(formatter, initial), endDate },
     resolver: (values, ...rest) =>
       zodResolver(createGoalSchema(formatter, values))(values, ...rest),
   });
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const disableDiscardGuard = useDiscardGuard(isDirty);
 
-  const applyPickedRule = useEffectEvent((rule: ScheduleRule): void => {
-    // The default of one session a day follows the number of days, until another target is typed.
-    const getDefaultTarget = ({ timesPerWeek }: ScheduleRule): string =>
-      formatter.formatAmountInput(timesPerWeek ?? 1);
-    if (!original && form.getValues("target") === getDefaultTarget(form.getValues("rule"))) {
-      form.setValue("target", getDefaultTarget(rule));
-    }
-    form.setValue("rule", rule, { shouldDirty: true });
-  });
+  const { setValue } = form;
+  useNewGoalDefaults(form, { isNew: !original, hasDefaultTarget: !original && !params.template });
 
   useEffect(() => {
-    if (params.pickedRule) applyPickedRule(params.pickedRule);
-  }, [params.pickedRule]);
+    if (params.pickedRule) setValue("rule", params.pickedRule, { shouldDirty: true });
+  }, [params.pickedRule, setValue]);
 
-  async function saveInput(input: GoalInput): Promise<void> {
+  async function saveInput(edited: GoalInput): Promise<void> {
+    if (original && !isDirty && !params.isExtension) return closeScreen();
+    const input = summary
+      ? mergeGoalEdits({ initial, edited, latest: readGoalInput(store.getState(), summary) })
+      : edited;
     const changes = summary ? [{ before: summary, after: applyGoalInput(summary, input) }] : [];
     if (!(await confirmStreakDrop(changes)) || !(await saveChange(saveGoal(input, original))))
       return;
     disableDiscardGuard();
-    navigation.goBack();
+    closeScreen();
   }
 
   async function requestDeletion(): Promise<void> {
+    const isOverGoalDetail = navigation.getState()?.routes.at(-2)?.name === "GoalDetail";
     const isConfirmed = await requestConfirmation({
       title: "Delete this goal?",
-      message: `“${defaultValues.name}” and all its entries and milestones will be deleted. To keep its history, archive it instead.`,
+      message: `“${initial.fields.name}” and all its entries and milestones will be deleted. To keep its history, archive it instead.`,
       confirmLabel: "Delete goal",
     });
-    if (!isConfirmed || !(await saveChange(deleteGoal(defaultValues.id)))) return;
+    if (!isConfirmed || !(await saveChange(deleteGoal(initial.fields.id)))) return;
     disableDiscardGuard();
-    const isOverGoalDetail = navigation.getState()?.routes.at(-2)?.name === "GoalDetail";
-    navigation.dispatch(StackActions.pop(isOverGoalDetail ? 2 : 1));
+
+    closeScreen(isOverGoalDetail ? 2 : 1);
   }
 
   return { form, summary, submitForm: form.handleSubmit(saveInput), requestDeletion };

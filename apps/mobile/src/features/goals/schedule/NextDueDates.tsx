@@ -4,6 +4,7 @@ import {
   type LocalDate,
   listDueDays,
   MAX_DAY,
+  planRuleChange,
   type ScheduleRule,
   toDayIndex,
   toLocalDate,
@@ -16,11 +17,17 @@ import { SectionHeader } from "../../../components/SectionHeader";
 import { Text } from "../../../components/Text";
 import { formatCount } from "../../../format/units";
 import { selectToday } from "../../../store/clockSlice";
+import { selectGoalSummary } from "../../../store/goals/goalSelectors";
 import { useAppSelector } from "../../../store/hooks";
 
 const DATE_COUNT = 4;
 
-type NextDueDatesProps = { rule: ScheduleRule; startDate: LocalDate; endDate: LocalDate | null };
+type NextDueDatesProps = {
+  goalId: string;
+  rule: ScheduleRule;
+  startDate: LocalDate;
+  endDate: LocalDate | null;
+};
 
 function findFootnote(rule: ScheduleRule, dueDayCount: number): string | null {
   if (dueDayCount === 0) return "Nothing falls due before this goal ends.";
@@ -29,10 +36,12 @@ function findFootnote(rule: ScheduleRule, dueDayCount: number): string | null {
   return isCumulativeRule(rule) ? "Progress adds up on the days before each due date." : null;
 }
 
-export function NextDueDates({ rule, startDate, endDate }: NextDueDatesProps): ReactNode {
+export function NextDueDates({ goalId, rule, startDate, endDate }: NextDueDatesProps): ReactNode {
   const { formatDate, formatDateFields } = useFormatter();
   const today = useAppSelector(selectToday);
-  const goal = { startDate, endDate, target: 1, revisions: [], inactiveRanges: [] };
+  const summary = useAppSelector((state) => selectGoalSummary(state, goalId));
+  const revisions = summary ? planRuleChange(summary, summary.goal.target, rule).revisions : [];
+  const goal = { startDate, endDate, target: 1, revisions, inactiveRanges: [] };
   const dueDays = listDueDays(
     { goal, schedule: rule },
     { startDay: toDayIndex(today), endDay: MAX_DAY },

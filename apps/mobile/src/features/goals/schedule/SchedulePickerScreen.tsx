@@ -20,6 +20,7 @@ import { ScheduleOptions } from "./ScheduleOptions";
 import { createScheduleDraft, findScheduleError } from "./scheduleDraft";
 
 export type SchedulePickerParams = {
+  goalId: string;
   rule: ScheduleRule;
   color: string;
   startDate: LocalDate;
@@ -38,7 +39,7 @@ const KINDS: { kind: ScheduleKind; title: string; subtitle?: string }[] = [
 export function SchedulePickerScreen({
   route,
 }: StaticScreenProps<SchedulePickerParams>): ReactNode {
-  const { rule, color, startDate, endDate } = route.params;
+  const { rule, color, startDate } = route.params;
   const navigation = useNavigation();
   const palette = useGoalPalette(color);
   const [draft, setDraft] = useState(() => createScheduleDraft(rule, startDate));
@@ -84,9 +85,7 @@ export function SchedulePickerScreen({
           </View>
         ))}
       </ListCard>
-      {error === undefined && (
-        <NextDueDates rule={normalizeRule(draft)} startDate={startDate} endDate={endDate} />
-      )}
+      {error === undefined && <NextDueDates {...route.params} rule={normalizeRule(draft)} />}
     </ScrollScreen>
   );
 }

@@ -43,17 +43,17 @@ export function ReminderRow({
     label: formatTime(reminder.time),
     onPress: () => pickTime(reminder),
   };
-  const hasRoomForChip = width / fontScale >= CHIP_MIN_WIDTH;
+  const isChipVisible = width / fontScale >= CHIP_MIN_WIDTH;
   return (
     <ListRow
       icon={Bell}
       title="Reminder"
-      subtitle={hasRoomForChip ? undefined : timeButton?.label}
-      onPress={hasRoomForChip ? undefined : timeButton?.onPress}
+      subtitle={isChipVisible ? undefined : timeButton?.label}
+      onPress={isChipVisible ? undefined : timeButton?.onPress}
       error={errors.reminder?.message}
       control={
         <>
-          {hasRoomForChip && timeButton && <Chip {...timeButton} />}
+          {isChipVisible && timeButton && <Chip {...timeButton} />}
           <Switch label="Reminder" isOn={reminder?.enabled ?? false} onChange={toggleReminder} />
         </>
       }

@@ -51,9 +51,10 @@ export function applyFieldChange(
   const changed = { ...previous, ...change };
   const dueDate = deriveDueDate(previous, changed, series) ?? (isRecurring(changed) ? today : null);
   const next = { ...changed, dueDate };
+  const hasSavedWeekdays = series !== null && previous.recurWeekdays.length > 0;
   return {
     ...next,
-    recurWeekdays: deriveWeekdays(previous, next, today),
+    recurWeekdays: hasSavedWeekdays ? next.recurWeekdays : deriveWeekdays(previous, next, today),
     reminder: deriveReminder(previous, next),
   };
 }

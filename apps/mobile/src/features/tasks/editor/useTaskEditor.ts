@@ -1,13 +1,25 @@
 import type { Task, TaskOccurrence } from "@inchstone/domain";
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useDiscardGuard } from "../../../components/form/useDiscardGuard";
+import { useCloseScreen } from "../../../components/screen/useCloseScreen";
+import { useAppStore } from "../../../store/hooks";
+import { mergeEdits } from "../../../store/mergeEdits";
+import { selectTaskContext } from "../../../store/tasks/taskContext";
+import { findTaskReminder } from "../../../store/tasks/taskReminder";
 import { saveTask, type TaskInput } from "../../../store/tasks/taskThunks";
 import { useSave } from "../../useSave";
 import { useTaskDeletion } from "../useTaskDeletion";
 import { useTaskMove } from "../useTaskMove";
+import { toTaskInput } from "./taskForm";
 import { type EditedTask, type TaskEditorParams, useEditedTask } from "./useEditedTask";
 import { type TaskFormState, useTaskForm } from "./useTaskForm";
+
+const RULE_KEYS: (keyof TaskInput)[] = [
+  "dueDate",
+  "recurrence",
+  "recurWeekdays",
+  "recurrenceEndDate",
+];
 
 type TaskEditorState = EditedTask &
   TaskFormState & {
@@ -17,7 +29,8 @@ type TaskEditorState = EditedTask &
   };
 
 export function useTaskEditor(params: TaskEditorParams): TaskEditorState {
-  const navigation = useNavigation();
+  const store = useAppStore();
+  const closeScreen = useCloseScreen();
   const saveChange = useSave();
   const requestTaskDeletion = useTaskDeletion();
   const { requestMoveDate, moveOccurrence } = useTaskMove();
@@ -28,19 +41,23 @@ export function useTaskEditor(params: TaskEditorParams): TaskEditorState {
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   /** Closes the editor if `action` succeeds. It shows a snapshot meanwhile, so that no row shifts. */
-  async function closeAfter(action: () => Promise<boolean>): Promise<void> {
+  async function closeEditorOnSuccess(action: () => Promise<boolean>): Promise<void> {
     setSnapshot(edited);
     if (await action()) {
       disableDiscardGuard();
-      navigation.goBack();
+      closeScreen();
     } else {
       setSnapshot(null);
     }
   }
 
-  /** An untouched form writes nothing, so it cannot overwrite an edit from another device. */
   async function saveInput(input: TaskInput): Promise<boolean> {
-    return edited.task && !isDirty ? true : saveChange(saveTask(input));
+    if (edited.task && !isDirty) return true;
+    const state = store.getState();
+    const task = selectTaskContext(state).tasksById.get(input.id);
+    const latest = task ? toTaskInput(task, findTaskReminder(state, task.id)) : input;
+    const initial = form.formState.defaultValues as TaskInput;
+    return saveChange(saveTask(mergeEdits({ initial, edited: input, latest }, RULE_KEYS)));
   }
 
   async function saveAndMove(input: TaskInput, occurrence: TaskOccurrence): Promise<boolean> {
@@ -53,9 +70,10 @@ export function useTaskEditor(params: TaskEditorParams): TaskEditorState {
     form,
     fieldProps,
     isRuleEdited,
-    submitForm: form.handleSubmit((input) => closeAfter(() => saveInput(input))),
+    submitForm: form.handleSubmit((input) => closeEditorOnSuccess(() => saveInput(input))),
     requestMove: (occurrence) =>
-      form.handleSubmit((input) => closeAfter(() => saveAndMove(input, occurrence)))(),
-    requestDeletion: (task) => closeAfter(() => requestTaskDeletion(task, edited.occurrence)),
+      form.handleSubmit((input) => closeEditorOnSuccess(() => saveAndMove(input, occurrence)))(),
+    requestDeletion: (task) =>
+      closeEditorOnSuccess(() => requestTaskDeletion(task, edited.occurrence)),
   };
 }

@@ -1,12 +1,12 @@
 import { DAILY_RULE, type Goal, type ScheduleRule } from "@inchstone/domain";
 import { GOAL_COLORS } from "../../theme/tokens";
 
-export type GoalIdea = Pick<
+export type GoalTemplate = Pick<
   Goal,
   "name" | "icon" | "color" | "category" | "unit" | "target" | "step"
 > & { rule: ScheduleRule };
 
-export const GOAL_IDEAS: GoalIdea[] = [
+export const GOAL_TEMPLATES: GoalTemplate[] = [
   {
     name: "Read",
     icon: "book-open",
