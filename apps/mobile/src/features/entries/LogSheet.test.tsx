@@ -31,6 +31,12 @@ describe("a new entry", () => {
     ]);
   });
 
+  test("it is confirmed by a toast", async () => {
+    await openLogSheet({ amounts: { 4: 1 } });
+    await pressButton("Save");
+    expect(screen.getByRole("alert")).toHaveTextContent("Added 5 pages to Read");
+  });
+
   test("a preset shows what it would add up to", async () => {
     await openLogSheet({ amounts: { 14: 3 } });
     await pressButton("10");

@@ -1,10 +1,11 @@
-import { findPeriodOn, type ProgressEntry, toDayIndex } from "@inchstone/domain";
-import { useServices } from "../../components/appContexts";
-import { saveEntry } from "../../store/entries/entryThunks";
+import { findPeriodOn, type Goal, type ProgressEntry, toDayIndex } from "@inchstone/domain";
+import { useFormatter, useServices } from "../../components/appContexts";
+import { deleteEntry, saveEntry } from "../../store/entries/entryThunks";
 import { selectGoalSummary } from "../../store/goals/goalSelectors";
 import { useAppStore } from "../../store/hooks";
 import type { RootState } from "../../store/storeTypes";
 import { useSave } from "../useSave";
+import { useUndoOffer } from "../useUndoableSave";
 
 function isPeriodMet(state: RootState, { goalId, date }: ProgressEntry): boolean {
   const summary = selectGoalSummary(state, goalId);
@@ -20,6 +21,19 @@ export function useEntrySaving(): (entry: ProgressEntry) => Promise<boolean> {
     const wasMet = isPeriodMet(store.getState(), entry);
     const isSaved = await saveChange(saveEntry(entry));
     if (!wasMet && isPeriodMet(store.getState(), entry)) haptics.playSuccess();
+    return isSaved;
+  };
+}
+
+/** As `useEntrySaving`, for a new entry: it is confirmed by a toast with Undo. */
+export function useEntryCreation(): (entry: ProgressEntry, goal: Goal) => Promise<boolean> {
+  const { formatQuantity } = useFormatter();
+  const storeEntry = useEntrySaving();
+  const offerUndo = useUndoOffer();
+  return async (entry, { name, unit }) => {
+    const isSaved = await storeEntry(entry);
+    if (isSaved)
+      offerUndo(`Added ${formatQuantity(entry.amount, unit)} to ${name}`, deleteEntry(entry));
     return isSaved;
   };
 }

@@ -18,7 +18,7 @@ import { useAppStore } from "../../store/hooks";
 import { mergeEdits } from "../../store/mergeEdits";
 import { describeEntryDateError } from "./entryText";
 import { useEntryDeletion } from "./useEntryDeletion";
-import { useEntrySaving } from "./useEntrySaving";
+import { useEntryCreation, useEntrySaving } from "./useEntrySaving";
 
 export type LogSheetProps = {
   goal: Goal;
@@ -67,6 +67,7 @@ export function useLogForm(props: LogSheetProps): LogFormActions {
   const { goal, entry, isNew, onClose } = props;
   const store = useAppStore();
   const formatter = useFormatter();
+  const createEntry = useEntryCreation();
   const storeEntry = useEntrySaving();
   const deleteEntryWithUndo = useEntryDeletion();
   const confirmDiscard = useDiscardConfirmation();
@@ -89,12 +90,11 @@ export function useLogForm(props: LogSheetProps): LogFormActions {
   return {
     form,
     submitForm: form.handleSubmit(async (values) => {
-      const versions = {
-        initial: entry,
-        edited: { ...entry, ...values },
-        latest: getLatestEntry(),
-      };
-      if (await storeEntry(mergeEdits(versions))) onClose();
+      const edited = { ...entry, ...values };
+      const isSaved = isNew
+        ? await createEntry(edited, goal)
+        : await storeEntry(mergeEdits({ initial: entry, edited, latest: getLatestEntry() }));
+      if (isSaved) onClose();
     }),
     async requestClose() {
       if (!isDirty || (await confirmDiscard())) onClose();

@@ -1,11 +1,10 @@
 import type { Goal } from "@inchstone/domain";
 import { useFormatter, useServices } from "../../components/appContexts";
 import { useToast } from "../../components/toast/ToastProvider";
-import { createEntryDraft, deleteEntry } from "../../store/entries/entryThunks";
+import { createEntryDraft } from "../../store/entries/entryThunks";
 import { useAppDispatch } from "../../store/hooks";
-import { useUndoOffer } from "../useUndoableSave";
 import { describeEntryDateError } from "./entryText";
-import { useEntrySaving } from "./useEntrySaving";
+import { useEntryCreation } from "./useEntrySaving";
 
 /** The returned function logs one step for today and offers Undo. */
 export function useQuickAdd(): (goal: Goal) => Promise<void> {
@@ -13,19 +12,14 @@ export function useQuickAdd(): (goal: Goal) => Promise<void> {
   const formatter = useFormatter();
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const offerUndo = useUndoOffer();
-  const storeEntry = useEntrySaving();
+  const createEntry = useEntryCreation();
 
   return async (goal) => {
     haptics.playImpact();
     const entry = dispatch(createEntryDraft(goal));
     // The goal can have ended at midnight, after the screen last rendered.
     const dateError = describeEntryDateError(formatter, goal, entry.date, entry.date);
-    if (dateError) {
-      showToast({ message: dateError });
-    } else if (await storeEntry(entry)) {
-      const quantity = formatter.formatQuantity(entry.amount, goal.unit);
-      offerUndo(`Added ${quantity} to ${goal.name}`, deleteEntry(entry));
-    }
+    if (dateError) showToast({ message: dateError });
+    else await createEntry(entry, goal);
   };
 }

@@ -7,6 +7,7 @@ import { ListCard } from "../../components/list/ListCard";
 import { ListRow } from "../../components/list/ListRow";
 import { MessageCard } from "../../components/MessageCard";
 import { SectionHeader } from "../../components/SectionHeader";
+import { formatDayRange } from "../../format/weekText";
 import type { GoalSummary } from "../../store/goals/goalSummary";
 import { useAppSelector } from "../../store/hooks";
 import { GoalIconTile } from "../goals/GoalIconTile";
@@ -18,7 +19,7 @@ const COLLAPSED_ROW_COUNT = 3;
 function StreakRow({ summary }: { summary: GoalSummary }): ReactNode {
   const { goal, stats, status, today } = summary;
   const navigation = useNavigation();
-  const { formatRelativeDate, formatInlineDate } = useFormatter();
+  const formatter = useFormatter();
   const startDay = stats.bestStreakStartDay;
   // A week or a month can be met before it ends.
   const endDay = Math.min(stats.bestStreakEndDay, toDayIndex(today));
@@ -27,11 +28,7 @@ function StreakRow({ summary }: { summary: GoalSummary }): ReactNode {
     <ListRow
       leading={<GoalIconTile goal={goal} />}
       title={goal.name}
-      subtitle={
-        startDay === endDay
-          ? formatRelativeDate(startDay)
-          : `${formatRelativeDate(startDay)} – ${formatInlineDate(endDay)}`
-      }
+      subtitle={formatDayRange(formatter, { startDay, endDay }, formatter.formatInlineDate(endDay))}
       value={
         <StreakBadge
           length={stats.bestStreak}
