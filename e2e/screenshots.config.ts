@@ -10,10 +10,17 @@ export default defineConfig(baseConfig, {
   testDir: "screenshots",
   testMatch: "*.capture.ts",
   reporter: "dot",
-  projects: (["light", "dark"] as const).flatMap((colorScheme) =>
-    VIEWPORTS.map((viewport) => ({
-      name: `${colorScheme}-${viewport.width}`,
-      use: { colorScheme, viewport, deviceScaleFactor: 2 },
-    })),
-  ),
+  projects: [
+    ...(["light", "dark"] as const).flatMap((colorScheme) =>
+      VIEWPORTS.map((viewport) => ({
+        name: `${colorScheme}-${viewport.width}`,
+        use: { colorScheme, viewport, deviceScaleFactor: 2 },
+      })),
+    ),
+    {
+      name: "large-text-375",
+      metadata: { fontScale: 1.25 },
+      use: { viewport: { width: 375, height: 812 }, deviceScaleFactor: 2 },
+    },
+  ],
 });

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { test as base, type Page } from "@playwright/test";
+import { scaleText } from "./scaleText";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const MAX_HEIGHT = 1800;
@@ -7,7 +8,8 @@ const IDLE_FRAME_COUNT = 8;
 
 /** A page with a phone's safe areas and with notifications allowed. */
 export const test = base.extend({
-  page: async ({ page }, use) => {
+  page: async ({ page }, use, { project }) => {
+    if (project.metadata.fontScale) await scaleText(page, project.metadata.fontScale);
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets: { top: 44, bottom: 24 } });
     await page.addInitScript(() => localStorage.setItem("notificationPermission", "granted"));

@@ -72,3 +72,13 @@ test("render error", async ({ page }) => {
   await openTab(page, "Stats");
   await captureScreen(page, "render-error");
 });
+
+test("reminder of a deleted task", async ({ page }) => {
+  await openApp(page, "data=sample");
+  const detail = { ownerType: "task", ownerId: "deleted-task" };
+  await page.evaluate((init) => window.dispatchEvent(new CustomEvent("notificationtap", init)), {
+    detail,
+  });
+  await page.getByText("This task was deleted").waitFor();
+  await captureScreen(page, "task-not-found");
+});

@@ -34,8 +34,11 @@ export function createInMemoryNotifier(options: { isInitiallyDenied: boolean }):
       // AppState reports this event as a return to the foreground.
       document.dispatchEvent(new Event("visibilitychange"));
     },
-    subscribeToTaps(): Unsubscribe {
-      return () => {};
+    /** A `notificationtap` event on the window, with the owner as its `detail`, acts as a tap. */
+    subscribeToTaps(listener): Unsubscribe {
+      const handleTap = (event: Event): void => listener((event as CustomEvent).detail);
+      window.addEventListener("notificationtap", handleTap);
+      return () => window.removeEventListener("notificationtap", handleTap);
     },
   };
 }
