@@ -2,7 +2,8 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on the smallest phones, and on others with display zoom. */
+/** True on the smallest phones, and on others with display zoom or large text. */
 export function useIsNarrowWindow(): boolean {
-  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  return width / Math.max(fontScale, 1) < MIN_REGULAR_WIDTH;
 }
