@@ -7,17 +7,17 @@ export type Versions<T> = { initial: T; edited: T; latest: T };
 
 /**
  * Takes the fields that the user changed from `edited` and the others from `latest`, so a save
- * keeps what sync delivered while the form was open. `linkedKeys` are validated against each
- * other, and therefore come from one version.
+ * keeps what sync delivered while the form was open. The keys of each of `keyGroups`
+ * depend on each other, and therefore come from one version.
  */
 export function mergeEdits<T extends object>(
   { initial, edited, latest }: Versions<T>,
-  linkedKeys: (keyof T)[] = [],
+  keyGroups: (readonly (keyof T)[])[] = [],
 ): T {
   const isEdited = (key: keyof T): boolean => !isSameValue(initial[key], edited[key]);
   const merged = { ...edited };
   for (const key of Object.keys(edited) as (keyof T)[]) {
-    const relatedKeys = linkedKeys.includes(key) ? linkedKeys : [key];
+    const relatedKeys = keyGroups.find((group) => group.includes(key)) ?? [key];
     if (!relatedKeys.some(isEdited)) merged[key] = latest[key];
   }
   return merged;

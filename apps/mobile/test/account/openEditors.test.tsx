@@ -44,6 +44,16 @@ describe("saving an open goal editor keeps", () => {
     expect((await saveText("Name", "Books")).goals).toMatchObject([{ name: "Books", target: 20 }]);
   });
 
+  test("no custom category beside the preset that the user chose", async () => {
+    await receiveChanges({
+      goals: [{ ...records.goals[0], category: "other", customCategory: "Study", updatedAt }],
+    });
+    await pressButton("Health");
+    expect((await saveText("Name", "Books")).goals).toMatchObject([
+      { category: "health", customCategory: null },
+    ]);
+  });
+
   test("a reminder that arrived meanwhile", async () => {
     await receiveChanges({ reminders: [buildReminder({ updatedAt })] });
     expect((await saveText("Name", "Books")).reminders).toMatchObject([{ deletedAt: null }]);

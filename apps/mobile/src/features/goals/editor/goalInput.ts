@@ -28,7 +28,10 @@ export function mergeGoalEdits({ initial, edited, latest }: Versions<GoalInput>)
     latest: latest[key],
   });
   return {
-    fields: mergeEdits(pickVersions("fields"), ["startDate", "endDate"]),
+    fields: mergeEdits(pickVersions("fields"), [
+      ["startDate", "endDate"],
+      ["category", "customCategory"],
+    ]),
     rule: isSameRule(initial.rule, edited.rule) ? latest.rule : edited.rule,
     reminders: mergeListEdits(pickVersions("reminders")),
     appliesToPast: edited.appliesToPast,

@@ -12,14 +12,7 @@ import { useTaskDeletion } from "../useTaskDeletion";
 import { useTaskMove } from "../useTaskMove";
 import { toTaskInput } from "./taskForm";
 import { type EditedTask, type TaskEditorParams, useEditedTask } from "./useEditedTask";
-import { type TaskFormState, useTaskForm } from "./useTaskForm";
-
-const RULE_KEYS: (keyof TaskInput)[] = [
-  "dueDate",
-  "recurrence",
-  "recurWeekdays",
-  "recurrenceEndDate",
-];
+import { RULE_FIELDS, type TaskFormState, useTaskForm } from "./useTaskForm";
 
 type TaskEditorState = EditedTask &
   TaskFormState & {
@@ -57,7 +50,7 @@ export function useTaskEditor(params: TaskEditorParams): TaskEditorState {
     const task = selectTaskContext(state).tasksById.get(input.id);
     const latest = task ? toTaskInput(task, findTaskReminder(state, task.id)) : input;
     const initial = form.formState.defaultValues as TaskInput;
-    return saveChange(saveTask(mergeEdits({ initial, edited: input, latest }, RULE_KEYS)));
+    return saveChange(saveTask(mergeEdits({ initial, edited: input, latest }, [RULE_FIELDS])));
   }
 
   async function saveAndMove(input: TaskInput, occurrence: TaskOccurrence): Promise<boolean> {

@@ -32,7 +32,7 @@ export type TaskFormState = {
   isRuleEdited: boolean;
 };
 
-const RULE_FIELDS = ["dueDate", "recurrence", "recurWeekdays", "recurrenceEndDate"] as const;
+export const RULE_FIELDS = ["dueDate", "recurrence", "recurWeekdays", "recurrenceEndDate"] as const;
 
 export function useTaskForm({ taskId, date, task }: EditedTask): TaskFormState {
   const store = useAppStore();
