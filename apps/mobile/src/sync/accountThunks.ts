@@ -4,9 +4,9 @@ import { commitChange } from "../store/data/commitChange";
 import { type AccountState, type DataState, INITIAL_DATA } from "../store/data/dataState";
 import { listStoredRecords } from "../store/data/listStoredRecords";
 import { mergeRecords } from "../store/data/mergeRecords";
-import { reconcileGoals } from "../store/goals/reconcileGoals";
 import type { AppThunk, RootState } from "../store/storeTypes";
 import { mergeAccount } from "./accountState";
+import { endPull } from "./endPull";
 import { resolveAsDirty } from "./resolvers";
 
 /** Newer than a phone's default settings, and never newer than the settings of an account. */
@@ -50,13 +50,9 @@ export function saveSignIn({ id, email }: ApiSchemas["User"]): AppThunk<Promise<
 
 /** Keeps the records, `userId` and cursor. No page can follow, so milestones stop waiting. */
 export function saveSignOut(cause: "requested" | "expired"): AppThunk<Promise<void>> {
-  return commitChange(({ data, clock }, now) => {
-    const lastEmail = data.account.email ?? data.account.expiredEmail;
-    const expiredEmail = cause === "expired" ? lastEmail : null;
-    const changedGoalIds = data.account.isPullIncomplete ? Object.keys(data.entries) : [];
-    return reconcileGoals(
-      mergeAccount(data, { email: null, expiredEmail, isPullIncomplete: false }),
-      { ...clock, now, changedGoalIds },
-    );
+  return commitChange((state, now) => {
+    const { account } = state.data;
+    const expiredEmail = cause === "expired" ? (account.email ?? account.expiredEmail) : null;
+    return endPull(state, now, { email: null, expiredEmail });
   });
 }

@@ -1,3 +1,4 @@
+import type { Timestamp } from "@inchstone/domain";
 import type { Services } from "../platform/services";
 import { commitChange } from "../store/data/commitChange";
 import type { DataState } from "../store/data/dataState";
@@ -23,12 +24,12 @@ export function assertSessionActive({ signal }: SyncContext): void {
 /** Rejects if the session has stopped by the time the commit runs, which discards late responses. */
 export function commitInSession(
   context: SyncContext,
-  updateData: (state: RootState) => DataState,
+  updateData: (state: RootState, now: Timestamp) => DataState,
 ): Promise<void> {
   return context.store.dispatch(
-    commitChange((state) => {
+    commitChange((state, now) => {
       assertSessionActive(context);
-      return updateData(state);
+      return updateData(state, now);
     }),
   );
 }

@@ -2,6 +2,7 @@ import {
   calculateLifetimeCompletion,
   fromHundredths,
   type GoalPeriod,
+  getRequiredDayCount,
   getStreakUnit,
   getValuesOn,
   type Hundredths,
@@ -42,9 +43,8 @@ export function describeProgress(formatter: Formatter, period: GoalPeriod, unit:
 
 /** "2 of 3 days" for a week, otherwise null. */
 export function describeQualifyingDays({ segment, qualifyingDayCount }: GoalPeriod): string | null {
-  const { kind, timesPerWeek } = segment.rule;
-  return kind === "weeklyCount"
-    ? `${qualifyingDayCount} of ${formatCount(timesPerWeek ?? 1, "day")}`
+  return segment.rule.kind === "weeklyCount"
+    ? `${qualifyingDayCount} of ${formatCount(getRequiredDayCount(segment.rule), "day")}`
     : null;
 }
 
