@@ -8,9 +8,11 @@ import {
   type Timestamp,
   toInstant,
 } from "@inchstone/domain";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { DataState } from "../data/dataState";
 import { mergeRecords } from "../data/mergeRecords";
 import type { RecordResolver } from "../data/partitions";
+import { groupBy } from "../groupBy";
 import type { ClockState } from "../storeTypes";
 import { type GoalSummary, listGoalSummaries } from "./goalSummary";
 
@@ -25,6 +27,12 @@ const resolveDerivedRecord: RecordResolver = (incoming, stored) => ({
   ...incoming,
   isDirty: stored?.isDirty ?? true,
 });
+
+/** Memoized, because every save looks up the milestones of every completed goal. */
+const groupMilestones = weakMapMemoize(
+  (milestones: readonly Milestone[]): Map<string, Milestone[]> =>
+    groupBy(milestones, ({ goalId }) => goalId),
+);
 
 /** Signed in, this waits for a sync after the end date: another device may have extended the goal. */
 function findCompletionTime(
@@ -52,7 +60,7 @@ function listNewMilestones(
     : [];
   const completedAt = findCompletionTime(data, summary, timeZone);
   if (achievements.length === 0 && !completedAt) return [];
-  const existing = data.core.milestones.filter((milestone) => milestone.goalId === goalId);
+  const existing = groupMilestones(data.core.milestones).get(goalId) ?? [];
   return [
     ...createMissingMilestones(goalId, achievements, existing, now),
     ...(completedAt
